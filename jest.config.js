@@ -1,0 +1,41 @@
+// These packages publish ES modules or Flow sources, which Jest must compile.
+const compiledPackages = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'lucide-react-native',
+  'make-plural',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${compiledPackages.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpReanimated.ts'],
+    },
+  ],
+};
