@@ -1,0 +1,3 @@
+import type {WorkerRuntime} from './worker-runtime/WorkerRuntime';
+
+export type AnalysisServices = {workerRuntime: WorkerRuntime};
