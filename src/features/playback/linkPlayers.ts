@@ -1,0 +1,91 @@
+import {
+  findNearestFrameIndex,
+  getFrameCount,
+  getTimestampMs,
+} from 'features/timeline/frameTable';
+import {getFramePosition, pauseAtFrame} from './framePosition';
+import type {Player} from './types';
+
+/** A larger drift is corrected by a seek, a smaller one by the follower's rate. */
+const MAX_DRIFT_MS = 1000;
+/** The rate correction aims to remove the drift within this wall-clock time. */
+const CORRECTION_WINDOW_MS = 300;
+const MAX_RATE_CORRECTION = 0.5;
+/** Corrections are multiples of this, so that jitter does not change the rate on every report. */
+const RATE_CORRECTION_STEP = 0.05;
+
+function calculateFollowerRate(leaderRate: number, driftMs: number): number {
+  const correction = Math.max(
+    -MAX_RATE_CORRECTION,
+    Math.min(
+      MAX_RATE_CORRECTION,
+      driftMs / (CORRECTION_WINDOW_MS * leaderRate),
+    ),
+  );
+  const stepCount = Math.round(correction / RATE_CORRECTION_STEP);
+  return leaderRate * (1 - stepCount * RATE_CORRECTION_STEP);
+}
+
+/** The time in `second` minus the time in `first`, at their current frames. */
+export function measureOffsetMs(first: Player, second: Player): number {
+  return (
+    getFramePosition(second).timestampMs - getFramePosition(first).timestampMs
+  );
+}
+
+/**
+ * Keeps `follower` at the time of `leader` plus `offsetMs` until the returned
+ * function is called. Each position is derived from the leader's, so rounding
+ * does not accumulate. Outside its own range, the follower holds its end frame.
+ */
+export function linkPlayers(
+  leader: Player,
+  follower: Player,
+  offsetMs: number,
+): () => void {
+  const table = follower.frameTable;
+
+  function correctDrift(targetFrameIndex: number) {
+    const leaderMs = leader.getPositionMs();
+    const followerMs = follower.getPositionMs();
+    if (leaderMs === null || followerMs === null) {
+      return;
+    }
+    const driftMs = followerMs - leaderMs - offsetMs;
+    if (Math.abs(driftMs) > MAX_DRIFT_MS) {
+      follower.seekToFrame(targetFrameIndex);
+    } else {
+      follower.setRate(calculateFollowerRate(leader.getState().rate, driftMs));
+    }
+  }
+
+  function followLeader() {
+    const {isPlaying, rate} = leader.getState();
+    const targetMs = getFramePosition(leader).timestampMs + offsetMs;
+    const targetFrameIndex = findNearestFrameIndex(table, targetMs);
+    const isInRange =
+      targetMs >= getTimestampMs(table, 0) &&
+      targetFrameIndex < getFrameCount(table) - 1;
+
+    if (!isPlaying || !isInRange) {
+      pauseAtFrame(follower, targetFrameIndex);
+    } else if (!follower.getState().isPlaying || leader.isSeeking()) {
+      follower.setRate(rate);
+      follower.seekToFrame(targetFrameIndex);
+      follower.play();
+    } else {
+      correctDrift(targetFrameIndex);
+    }
+  }
+
+  follower.setLooping(false);
+  followLeader();
+  const unsubscribe = leader.subscribe(followLeader);
+
+  return () => {
+    unsubscribe();
+    follower.pause();
+    follower.setRate(leader.getState().rate);
+    follower.setLooping(leader.getState().isLooping);
+  };
+}
