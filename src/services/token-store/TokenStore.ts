@@ -1,4 +1,8 @@
-export type Tokens = {accessToken: string; refreshToken: string};
+export type Tokens = {
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+};
 
 export interface TokenStore {
   readTokens(): Promise<Tokens | null>;

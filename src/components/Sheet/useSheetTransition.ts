@@ -1,0 +1,48 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Platform} from 'react-native';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+const transitionDurationMs = 180;
+const slideDistance = 64;
+
+/** Keeps the sheet mounted until its exit animation has ended. */
+export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  const progress = useSharedValue(0);
+  if (isVisible && !isMounted) {
+    setIsMounted(true);
+  }
+
+  const unmountSheet = useEffectEvent(() => {
+    setIsMounted(false);
+    // Android's Modal never calls onDismiss.
+    if (Platform.OS === 'android') {
+      onHidden?.();
+    }
+  });
+
+  useEffect(() => {
+    if (!isMounted) {
+      return;
+    }
+    progress.set(
+      withTiming(isVisible ? 1 : 0, {duration: transitionDurationMs}),
+    );
+    if (!isVisible) {
+      const timer = setTimeout(unmountSheet, transitionDurationMs);
+      return () => clearTimeout(timer);
+    }
+  }, [isMounted, isVisible, progress]);
+
+  const backdropStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
+  const sheetStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{translateY: (1 - progress.get()) * slideDistance}],
+  }));
+
+  return {isMounted, backdropStyle, sheetStyle};
+}

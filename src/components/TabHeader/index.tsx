@@ -1,0 +1,32 @@
+import {useStackNavigation} from 'navigation/hooks';
+import {Avatar} from 'components/Avatar';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {t} from 'i18n';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {styles} from './styles';
+
+type Props = {title: string; actions?: ReactNode};
+
+export function TabHeader({title, actions}: Props) {
+  const navigation = useStackNavigation();
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+      <Touchable
+        aria-label={t('common.profile')}
+        hitSlop={4}
+        onPress={() => navigation.navigate('Profile')}>
+        <Avatar />
+      </Touchable>
+    </View>
+  );
+}
