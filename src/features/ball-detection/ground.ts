@@ -1,0 +1,119 @@
+'worklet';
+
+import type {Blob} from './blobs';
+import {createGrid, sampleGrid, type Grid} from './grid';
+import type {PlaneView} from './planeView';
+
+/** What lies around a ball, with the ball itself painted out. */
+export type Ground = {patch: Grid; reference: Float32Array};
+
+/** Fractions of cells that differ from the remembered ground. */
+export type GroundMismatch = {spot: number; surroundings: number};
+
+const HALF_SIDE_CELLS = 8;
+const SIDE_CELLS = 2 * HALF_SIDE_CELLS + 1;
+const SPOT_RADIUS_CELLS = 3.2;
+const MIN_TOLERANCE_LUMA = 6;
+const RELATIVE_TOLERANCE = 0.15;
+/** Above this correlation, a change of brightness is a change of light. */
+const SAME_TEXTURE_CORRELATION = 0.7;
+/** Below this share of the ground's variance, something smooth covers it. */
+const MIN_VARIANCE_RATIO = 0.15;
+const NOISE_VARIANCE = 4;
+
+const SPOT_MASK = Array.from({length: SIDE_CELLS * SIDE_CELLS}, (_, index) => {
+  const dx = (index % SIDE_CELLS) - HALF_SIDE_CELLS;
+  const dy = Math.floor(index / SIDE_CELLS) - HALF_SIDE_CELLS;
+  return Math.hypot(dx, dy) <= SPOT_RADIUS_CELLS;
+});
+const SPOT_CELL_COUNT = SPOT_MASK.filter(Boolean).length;
+const SURROUNDING_CELL_COUNT = SPOT_MASK.length - SPOT_CELL_COUNT;
+
+export function createGround(): Ground {
+  return {
+    patch: createGrid(SIDE_CELLS, SIDE_CELLS),
+    reference: new Float32Array(SIDE_CELLS * SIDE_CELLS),
+  };
+}
+
+/** Blends the ground around a visible ball in; a `weight` of 1 replaces it. */
+export function learnGround(
+  ground: Ground,
+  view: PlaneView,
+  ball: Blob,
+  weight: number,
+): void {
+  sampleGrid(ground.patch, view, ball, ball.radiusPx);
+  const {reference} = ground;
+  const {pixels} = ground.patch;
+  const {groundLuma} = ball;
+  for (let index = 0; index < reference.length; index++) {
+    const luma = SPOT_MASK[index] ? groundLuma : pixels[index];
+    reference[index] += weight * (luma - reference[index]);
+  }
+}
+
+/** Returns the change of light, or null if the texture has disappeared. */
+function estimateGain(ground: Ground): number | null {
+  const {reference} = ground;
+  const {pixels} = ground.patch;
+  let sum = 0;
+  let referenceSum = 0;
+  let squareSum = 0;
+  let referenceSquareSum = 0;
+  let productSum = 0;
+  for (let index = 0; index < reference.length; index++) {
+    if (!SPOT_MASK[index]) {
+      const luma = pixels[index];
+      const referenceLuma = reference[index];
+      sum += luma;
+      referenceSum += referenceLuma;
+      squareSum += luma * luma;
+      referenceSquareSum += referenceLuma * referenceLuma;
+      productSum += luma * referenceLuma;
+    }
+  }
+  const count = SURROUNDING_CELL_COUNT;
+  const variance = (squareSum - (sum * sum) / count) / count + NOISE_VARIANCE;
+  const referenceVariance =
+    (referenceSquareSum - (referenceSum * referenceSum) / count) / count +
+    NOISE_VARIANCE;
+  const covariance = (productSum - (sum * referenceSum) / count) / count;
+  const correlation = covariance / Math.sqrt(variance * referenceVariance);
+  if (correlation > SAME_TEXTURE_CORRELATION) {
+    return sum / referenceSum;
+  }
+  return variance < MIN_VARIANCE_RATIO * referenceVariance ? null : 1;
+}
+
+/** Compares the area where `ball` was last seen with the remembered ground. */
+export function measureGroundMismatch(
+  ground: Ground,
+  view: PlaneView,
+  ball: Blob,
+): GroundMismatch {
+  sampleGrid(ground.patch, view, ball, ball.radiusPx);
+  const gain = estimateGain(ground);
+  if (gain === null) {
+    return {spot: 1, surroundings: 1};
+  }
+  const {reference} = ground;
+  const {pixels} = ground.patch;
+  const tolerance = MIN_TOLERANCE_LUMA + RELATIVE_TOLERANCE * ball.groundLuma;
+  let spotCount = 0;
+  let surroundingCount = 0;
+  for (let index = 0; index < reference.length; index++) {
+    const difference = pixels[index] / gain - reference[index];
+    if (difference > tolerance || difference < -tolerance) {
+      if (SPOT_MASK[index]) {
+        spotCount++;
+      } else {
+        surroundingCount++;
+      }
+    }
+  }
+  return {
+    spot: spotCount / SPOT_CELL_COUNT,
+    surroundings: surroundingCount / SURROUNDING_CELL_COUNT,
+  };
+}

@@ -1,0 +1,40 @@
+'worklet';
+
+import type {CameraLumaPlane} from './types';
+
+/**
+ * Reads a buffer as the upright picture without copying it: the pixel (x, y)
+ * is at `origin + x * stepX + y * stepY`.
+ */
+export type PlaneView = {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+  origin: number;
+  stepX: number;
+  stepY: number;
+};
+
+export function createPlaneView(
+  plane: Omit<CameraLumaPlane, 'timestamp'>,
+): PlaneView {
+  const {pixels, orientation, bytesPerRow} = plane;
+  const isSideways = orientation === 'left' || orientation === 'right';
+  const width = isSideways ? plane.height : plane.width;
+  const height = isSideways ? plane.width : plane.height;
+  const isXReversed =
+    (orientation === 'left' || orientation === 'down') !== plane.isMirrored;
+  const isYReversed = orientation === 'right' || orientation === 'down';
+  const strideX = isSideways ? bytesPerRow : 1;
+  const strideY = isSideways ? 1 : bytesPerRow;
+  return {
+    pixels,
+    width,
+    height,
+    origin:
+      (isXReversed ? (width - 1) * strideX : 0) +
+      (isYReversed ? (height - 1) * strideY : 0),
+    stepX: isXReversed ? -strideX : strideX,
+    stepY: isYReversed ? -strideY : strideY,
+  };
+}
