@@ -36,3 +36,10 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
     throw new MediaError('cancelled', 'signal was aborted');
   }
 }
+
+/** True if the file itself is damaged, so that another attempt cannot succeed. */
+export function isUnreadableVideo(error: unknown): boolean {
+  return ['emptyFile', 'notVideo', 'truncatedFile'].includes(
+    getMediaErrorCode(error),
+  );
+}

@@ -10,6 +10,8 @@ export type VideoFile = {
   /** Display size in pixels, after rotation. */
   size: Size;
   frameTable: FrameTable;
+  /** Where the first frame starts on the container's timeline, which players and decoders seek on. */
+  startOffsetMs: number;
   /** Frames per second, from the typical frame interval. Not rounded. */
   frameRate: number;
   /** Clockwise rotation that a player applies to the coded picture. */

@@ -1,6 +1,6 @@
 /** The presentation times of a video's frames, read from the file itself. */
 export type FrameTable = {
-  /** Start of each frame on the file's timeline, ascending. Never empty. */
+  /** Start of each frame, ascending from 0. Never empty. */
   timestampsMs: readonly number[];
   /** End of the last frame. */
   durationMs: number;
@@ -32,7 +32,7 @@ export function clampFrameIndex(table: FrameTable, frameIndex: number): number {
 
 /** `frameIndex` is clamped to the table. */
 export function getTimestampMs(table: FrameTable, frameIndex: number): number {
-  return table.timestampsMs[clampFrameIndex(table, frameIndex)] ?? 0;
+  return table.timestampsMs[clampFrameIndex(table, frameIndex)];
 }
 
 /** The time at which the next frame replaces `frameIndex`. */

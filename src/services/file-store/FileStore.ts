@@ -2,6 +2,14 @@ import type {TaskOptions} from 'features/media/taskOptions';
 
 export type FileEntry = {path: string; sizeBytes: number; modifiedAtMs: number};
 
+export type DownloadOptions = TaskOptions & {headers?: Record<string, string>};
+
+/** Header names are lower case. */
+export type DownloadResponse = {
+  status: number;
+  headers: Record<string, string>;
+};
+
 /**
  * The app's private files. Paths are relative, because iOS moves the app's
  * container on each update. A path under `cache/` is in the system's cache
@@ -30,6 +38,8 @@ export type FileStore = {
   writeBase64(path: string, base64: string): Promise<void>;
   /** Creates the file if it is absent. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Appends one file to another. Holds the source in memory, so keep it to a few MB. */
+  appendFile(sourcePath: string, destinationPath: string): Promise<void>;
   copy(sourcePath: string, destinationPath: string): Promise<void>;
   move(sourcePath: string, destinationPath: string): Promise<void>;
   /** Moves a file that a native library wrote (absolute path or `file://` URI) into the store. */
@@ -40,6 +50,10 @@ export type FileStore = {
   /** The files directly inside `directoryPath`; empty if it is absent. */
   list(directoryPath: string): Promise<FileEntry[]>;
   getFreeSpaceBytes(): Promise<number>;
-  /** `path` appears only once the download is complete. Rejects with `downloadFailed`. */
-  download(url: string, path: string, options?: TaskOptions): Promise<void>;
+  /** `path` appears only once a 2xx response is complete. Otherwise rejects with `downloadFailed`. */
+  download(
+    url: string,
+    path: string,
+    options?: DownloadOptions,
+  ): Promise<DownloadResponse>;
 };

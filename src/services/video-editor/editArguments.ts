@@ -1,0 +1,143 @@
+import type {Size} from 'features/geometry/types';
+import {getFrameStartMs} from 'features/media/containerTime';
+import {
+  calculateBitrate,
+  fitLongSide,
+  getEncodedSize,
+} from 'features/media/outputFormat';
+import type {VideoFile} from 'features/media/videoFile';
+import {
+  type FrameRange,
+  getRangeDurationMs,
+} from 'features/timeline/frameTable';
+import type {VideoEncoder} from 'services/ffmpeg/Ffmpeg';
+import {
+  buildRangeInput,
+  buildTrimFilter,
+  formatSeconds,
+} from 'services/ffmpeg/rangeArguments';
+
+/** A second input that is stretched over the picture while `enableExpression` holds. */
+export type OverlayInput = {inputArguments: string[]; enableExpression: string};
+
+export type PictureEdit = {
+  video: VideoFile;
+  /** Absolute. */
+  inputPath: string;
+  range: FrameRange;
+  size: Size;
+  isMirrored?: boolean;
+  overlay?: OverlayInput;
+};
+
+/** Divisible by every common frame rate, and accurate to 11 µs for the others. */
+const OUTPUT_TIMESCALE = 90_000;
+/** Short intervals keep stepping backwards fast. */
+const KEYFRAME_INTERVAL_FRAMES = 30;
+const JPEG_QUANTIZER = '2';
+
+const WITHOUT_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
+// Cameras also record PCM, which MP4 cannot hold.
+const AAC_AUDIO = ['-c:a', 'aac', '-b:a', '160k'];
+const MP4_OUTPUT = [
+  ...WITHOUT_METADATA,
+  '-movflags',
+  '+faststart',
+  '-f',
+  'mp4',
+];
+
+function buildInputs({video, inputPath, range, overlay}: PictureEdit) {
+  return [
+    ...buildRangeInput(video, inputPath, range),
+    ...(overlay?.inputArguments ?? []),
+  ];
+}
+
+/** A filter graph whose last chain is left open for further filters. */
+function buildPictureGraph(edit: PictureEdit): string {
+  const {video, range, size, isMirrored, overlay} = edit;
+  const scale = `scale=${size.width}:${size.height}`;
+  const picture = [
+    buildTrimFilter(video, range),
+    'setpts=PTS-STARTPTS',
+    scale,
+    'setsar=1',
+    ...(isMirrored ? ['hflip'] : []),
+  ].join(',');
+  return overlay
+    ? `[0:v:0]${picture}[picture];[1:v]${scale}[drawing];` +
+        `[picture][drawing]overlay=enable='${overlay.enableExpression}'`
+    : `[0:v:0]${picture}`;
+}
+
+function buildAudioArguments({video, range}: PictureEdit): string[] {
+  if (!video.hasAudio) {
+    return [];
+  }
+  const startMs = getFrameStartMs(video, range.startFrameIndex);
+  const start = formatSeconds(startMs);
+  const end = formatSeconds(
+    startMs + getRangeDurationMs(video.frameTable, range),
+  );
+  return [
+    ...['-map', '0:a:0', ...AAC_AUDIO],
+    ...['-af', `atrim=start=${start}:end=${end},asetpts=PTS-${start}/TB`],
+  ];
+}
+
+export function buildEncodeArguments(
+  edit: PictureEdit,
+  encoder: VideoEncoder,
+  outputPath: string,
+): string[] {
+  const size = getEncodedSize(fitLongSide(edit.size, encoder.maxSidePx));
+  const graph = `${buildPictureGraph({...edit, size})},format=yuv420p[output]`;
+  return [
+    ...buildInputs(edit),
+    ...['-filter_complex', graph, '-map', '[output]'],
+    ...['-c:v', encoder.name, ...(encoder.extraArguments ?? [])],
+    ...['-b:v', String(calculateBitrate(size, edit.video.frameRate))],
+    ...['-g', String(KEYFRAME_INTERVAL_FRAMES)],
+    // Keeps each frame and its own timestamp, also at a variable frame rate.
+    ...[
+      '-fps_mode',
+      'passthrough',
+      '-enc_time_base:v',
+      `1/${OUTPUT_TIMESCALE}`,
+    ],
+    ...buildAudioArguments(edit),
+    ...MP4_OUTPUT,
+    outputPath,
+  ];
+}
+
+export function buildStillArguments(
+  edit: PictureEdit,
+  outputPath: string,
+): string[] {
+  // JPEG is always read as full-range BT.601, whatever the video uses.
+  const toJpegColors = 'scale=out_color_matrix=bt601:out_range=full';
+  const graph = `${buildPictureGraph(edit)},${toJpegColors},format=yuvj420p`;
+  return [
+    ...buildInputs(edit),
+    ...['-filter_complex', graph, '-an', '-frames:v', '1'],
+    ...['-c:v', 'mjpeg', '-q:v', JPEG_QUANTIZER, ...WITHOUT_METADATA],
+    ...['-f', 'image2', '-update', '1', outputPath],
+  ];
+}
+
+export function buildCopyArguments(
+  video: VideoFile,
+  inputPath: string,
+  outputPath: string,
+): string[] {
+  return [
+    ...['-i', inputPath, '-map', '0:v:0', '-c:v', 'copy'],
+    // Apple's players refuse HEVC under FFmpeg's default tag, hev1.
+    ...(video.codec === 'hevc' ? ['-tag:v', 'hvc1'] : []),
+    ...(video.hasAudio ? ['-map', '0:a:0', ...AAC_AUDIO] : []),
+    ...MP4_OUTPUT,
+    outputPath,
+  ];
+}
