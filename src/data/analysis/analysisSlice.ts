@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const analysisSlice = createSlice({
+  name: 'analysis',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const monitorSlice = createSlice({
+  name: 'monitor',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,4 @@
+import type {AppStartListening} from './types';
+
+/** Each function registers the action listeners of one area. */
+export const LISTENER_REGISTRARS: ((start: AppStartListening) => void)[] = [];

@@ -1,0 +1,37 @@
+import {analysisFileRemoved} from 'data/analysis-files/analysisFilesSlice';
+import {selectAnnotations} from 'data/annotations/annotationSelectors';
+import {annotationRemoved} from 'data/annotations/annotationsSlice';
+import {dequeue} from 'data/outbox/enqueue';
+import {removeFiles} from 'data/records/removeFiles';
+import type {AppThunk} from 'data/store/types';
+import {videoRemoved, type Video} from './videosSlice';
+
+/**
+ * Removes what `ownerId` has on this phone for a video, with its queued
+ * operations. The state changes at once. The promise covers the files.
+ */
+export function removeLocalVideo(
+  ownerId: string | null,
+  id: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const annotation of selectAnnotations(getState(), id)) {
+      if (annotation.authorId === ownerId) {
+        dispatch(dequeue(ownerId, {kind: 'saveAnnotation', id: annotation.id}));
+        dispatch(annotationRemoved(annotation));
+      }
+    }
+    const video: Video | undefined = getState().videos[id];
+    if (!video || video.ownerId !== ownerId) {
+      return;
+    }
+    const analysisPath = getState().analysisFiles[id]?.path;
+    dispatch(dequeue(ownerId, {kind: 'saveVideo', id}));
+    dispatch(dequeue(ownerId, {kind: 'saveAnalysis', id}));
+    dispatch(analysisFileRemoved(id));
+    dispatch(videoRemoved(video));
+    await dispatch(
+      removeFiles([video.localPath, video.thumbnailPath, analysisPath]),
+    );
+  };
+}
