@@ -1,5 +1,7 @@
 'worklet';
 
+import type {LumaFrame} from 'features/luma/types';
+
 import type {CameraLumaPlane} from './types';
 
 /**
@@ -19,14 +21,15 @@ export function createPlaneView(
   plane: Omit<CameraLumaPlane, 'timestamp'>,
 ): PlaneView {
   const {pixels, orientation, bytesPerRow} = plane;
+  const bytesPerPixel = plane.bytesPerPixel ?? 1;
   const isSideways = orientation === 'left' || orientation === 'right';
   const width = isSideways ? plane.height : plane.width;
   const height = isSideways ? plane.width : plane.height;
   const isXReversed =
     (orientation === 'left' || orientation === 'down') !== plane.isMirrored;
   const isYReversed = orientation === 'right' || orientation === 'down';
-  const strideX = isSideways ? bytesPerRow : 1;
-  const strideY = isSideways ? 1 : bytesPerRow;
+  const strideX = isSideways ? bytesPerRow : bytesPerPixel;
+  const strideY = isSideways ? bytesPerPixel : bytesPerRow;
   return {
     pixels,
     width,
@@ -37,4 +40,8 @@ export function createPlaneView(
     stepX: isXReversed ? -strideX : strideX,
     stepY: isYReversed ? -strideY : strideY,
   };
+}
+
+export function createFrameView({pixels, width, height}: LumaFrame): PlaneView {
+  return {pixels, width, height, origin: 0, stepX: 1, stepY: width};
 }

@@ -9,6 +9,8 @@ export type CameraLumaPlane = {
   width: number;
   height: number;
   bytesPerRow: number;
+  /** 1 if omitted; 4 reads one channel of an RGBA picture. */
+  bytesPerPixel?: number;
   orientation: FrameOrientation;
   /** Whether the picture is flipped left to right after it is made upright. */
   isMirrored: boolean;
