@@ -22,6 +22,15 @@ export class MediaError extends Error {
   }
 }
 
+export class UnsupportedCodecError extends MediaError {
+  readonly codec: string;
+
+  constructor(codec: string) {
+    super('unsupportedCodec', `no decoder for codec ${codec}`);
+    this.codec = codec;
+  }
+}
+
 export function getMediaErrorCode(error: unknown): MediaErrorCode {
   return error instanceof MediaError ? error.code : 'processingFailed';
 }

@@ -1,9 +1,9 @@
 import {MediaError, type MediaErrorCode} from 'features/media/mediaError';
 
 // POSIX and FFmpeg texts, and Cocoa's error numbers: iOS localises its messages.
-const DISK_FULL_PATTERN = /ENOSPC|No space left|NSCocoaErrorDomain:?640\b/i;
+const DISK_FULL_PATTERN = /ENOSPC|No space left|NSCocoaErrorDomain:640\b/i;
 const MISSING_FILE_PATTERN =
-  /ENOENT|No such file|does not exist|NSCocoaErrorDomain:?(4|260)\b/i;
+  /ENOENT|No such file|does not exist|NSCocoaErrorDomain:(4|260)\b/i;
 
 /** Classifies a rejection of a native library. */
 export function toMediaError(

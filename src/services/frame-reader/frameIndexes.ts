@@ -2,7 +2,10 @@ import {countRangeFrames} from 'features/timeline/frameTable';
 
 import type {FrameRequest} from './FrameReader';
 
-export function listFrameIndexes({range, stride = 1}: FrameRequest): number[] {
+export function listFrameIndexes({
+  range,
+  stride = 1,
+}: Pick<FrameRequest, 'range' | 'stride'>): number[] {
   return Array.from(
     {length: Math.ceil(countRangeFrames(range) / stride)},
     (_, index) => range.startFrameIndex + index * stride,

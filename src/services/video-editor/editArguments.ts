@@ -34,7 +34,6 @@ export type PictureEdit = {
 const OUTPUT_TIMESCALE = 90_000;
 /** Short intervals keep stepping backwards fast. */
 const KEYFRAME_INTERVAL_FRAMES = 30;
-const JPEG_QUANTIZER = '2';
 
 const WITHOUT_METADATA = ['-map_metadata', '-1', '-map_chapters', '-1'];
 // Cameras also record PCM, which MP4 cannot hold.
@@ -45,6 +44,11 @@ const MP4_OUTPUT = [
   '+faststart',
   '-f',
   'mp4',
+];
+
+const JPEG_OUTPUT = [
+  ...['-an', '-frames:v', '1', '-c:v', 'mjpeg', '-q:v', '2'],
+  ...[...WITHOUT_METADATA, '-f', 'image2', '-update', '1'],
 ];
 
 function buildInputs({video, inputPath, range, overlay}: PictureEdit) {
@@ -121,9 +125,25 @@ export function buildStillArguments(
   const graph = `${buildPictureGraph(edit)},${toJpegColors},format=yuvj420p`;
   return [
     ...buildInputs(edit),
-    ...['-filter_complex', graph, '-an', '-frames:v', '1'],
-    ...['-c:v', 'mjpeg', '-q:v', JPEG_QUANTIZER, ...WITHOUT_METADATA],
-    ...['-f', 'image2', '-update', '1', outputPath],
+    '-filter_complex',
+    graph,
+    ...JPEG_OUTPUT,
+    outputPath,
+  ];
+}
+
+/** Re-encodes a photo as an upright JPEG with no EXIF data. */
+export function buildPhotoArguments(
+  inputPath: string,
+  outputPath: string,
+): string[] {
+  return [
+    '-i',
+    inputPath,
+    '-vf',
+    'format=yuvj420p',
+    ...JPEG_OUTPUT,
+    outputPath,
   ];
 }
 

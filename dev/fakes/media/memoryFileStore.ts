@@ -1,0 +1,5 @@
+import {type BlobFileStore, createBlobFileStore} from './blobFileStore';
+
+export function createMemoryFileStore(): BlobFileStore {
+  return createBlobFileStore();
+}
