@@ -1,4 +1,3 @@
-import type {FramePosition} from 'features/playback/framePosition';
 import {
   findNearestFrameIndex,
   type FrameTable,
@@ -21,14 +20,6 @@ export function applyFrameDrawing(
     : [...otherDrawings, drawing].sort((a, b) => a.frameIndex - b.frameIndex);
 }
 
-/** Copies only the fields of a FrameDrawing, since `frame` can be a whole annotation. */
-export function createFrameDrawing(
-  frame: FramePosition,
-  shapes: Shape[],
-): FrameDrawing {
-  return {frameIndex: frame.frameIndex, timestampMs: frame.timestampMs, shapes};
-}
-
 export function getFrameShapes(
   drawings: readonly FrameDrawing[],
   frameIndex: number,
@@ -36,24 +27,6 @@ export function getFrameShapes(
   return (
     drawings.find(drawing => drawing.frameIndex === frameIndex)?.shapes ?? []
   );
-}
-
-/** The changed frame, or null if no frame has `shapeId`. A null `replace` result deletes the shape. */
-export function replaceShape(
-  drawings: readonly FrameDrawing[],
-  shapeId: string,
-  replace: (shape: Shape) => Shape | null,
-): FrameDrawing | null {
-  const drawing = drawings.find(({shapes}) =>
-    shapes.some(shape => shape.id === shapeId),
-  );
-  if (!drawing) {
-    return null;
-  }
-  const shapes = drawing.shapes.flatMap(shape =>
-    shape.id === shapeId ? (replace(shape) ?? []) : shape,
-  );
-  return createFrameDrawing(drawing, shapes);
 }
 
 export function countShapes(drawings: readonly FrameDrawing[]): number {

@@ -6,8 +6,11 @@ import {
 import {getFramePosition, pauseAtFrame} from './framePosition';
 import type {Player} from './types';
 
-/** A larger drift is corrected by a seek, a smaller one by the follower's rate. */
-const MAX_DRIFT_MS = 1000;
+/**
+ * In wall-clock time. A larger drift is corrected by a seek, a smaller one by the
+ * follower's rate. It must exceed the duration of a seek, which itself adds drift.
+ */
+const MAX_DRIFT_MS = 2000;
 /** The rate correction aims to remove the drift within this wall-clock time. */
 const CORRECTION_WINDOW_MS = 300;
 const MAX_RATE_CORRECTION = 0.5;
@@ -52,10 +55,11 @@ export function linkPlayers(
       return;
     }
     const driftMs = followerMs - leaderMs - offsetMs;
-    if (Math.abs(driftMs) > MAX_DRIFT_MS) {
+    const {rate} = leader.getState();
+    if (Math.abs(driftMs) / rate > MAX_DRIFT_MS) {
       follower.seekToFrame(targetFrameIndex);
     } else {
-      follower.setRate(calculateFollowerRate(leader.getState().rate, driftMs));
+      follower.setRate(calculateFollowerRate(rate, driftMs));
     }
   }
 

@@ -28,8 +28,13 @@ export function invertZoom(zoom: Zoom): Zoom {
 }
 
 /** Multiplies the scale by `factor`, within its limits, and keeps `focus` fixed. */
-export function scaleZoom(zoom: Zoom, factor: number, focus: Point): Zoom {
-  const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
+export function scaleZoom(
+  zoom: Zoom,
+  factor: number,
+  focus: Point,
+  minScale = 1,
+): Zoom {
+  const scale = clamp(zoom.scale * factor, minScale, MAX_ZOOM_SCALE);
   const ratio = scale / zoom.scale;
   return {
     scale,
@@ -60,6 +65,24 @@ export function constrainZoom(
     constrainStart(x, width, stageSize.width) - x,
     constrainStart(y, height, stageSize.height) - y,
   );
+}
+
+/** Lets the picture move freely while it still covers the center of the stage. */
+export function constrainFreeZoom(
+  zoom: Zoom,
+  fitted: Projection,
+  stageSize: Size,
+): Zoom {
+  const {x, y, width, height} = applyZoom(fitted, zoom);
+  return translateZoom(
+    zoom,
+    clamp(x, stageSize.width / 2 - width, stageSize.width / 2) - x,
+    clamp(y, stageSize.height / 2 - height, stageSize.height / 2) - y,
+  );
+}
+
+export function isZoomed(zoom: Zoom): boolean {
+  return Math.abs(zoom.scale - 1) > 0.001 || Math.hypot(zoom.x, zoom.y) > 0.5;
 }
 
 /** The React Native transform of `zoom` for a view of `size`, whose origin is its center. */
