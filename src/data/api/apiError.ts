@@ -68,7 +68,12 @@ export function getErrorCode(error: unknown): ErrorCode {
   return toFailure(error).code;
 }
 
-const TRANSIENT_CODES: ErrorCode[] = ['unreachable', 'signedOut', 'saveFailed'];
+const TRANSIENT_CODES: ErrorCode[] = [
+  'unreachable',
+  'signedOut',
+  'saveFailed',
+  'downloadFailed',
+];
 
 /** True if the same request may succeed later with no action by the user. */
 export function isTransient({code, status}: Failure): boolean {

@@ -1,12 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Schemas} from 'data/api/types';
 import {enqueue} from 'data/outbox/enqueue';
-import {
-  selectAccountKey,
-  selectUserId,
-  VISITOR_KEY,
-} from 'data/session/sessionSelectors';
-import {accountDeleted, signedIn} from 'data/session/sessionSlice';
+import {selectAccountKey, selectUserId} from 'data/session/sessionSelectors';
+import {accountDeleted} from 'data/session/sessionSlice';
 import type {AppThunk, RootState} from 'data/store/types';
 import {getEditTime} from 'features/sync/editTime';
 
@@ -30,18 +26,18 @@ export const monitorSettingsSlice = createSlice({
     ) {
       state[payload.accountKey] = payload.settings;
     },
+    monitorSettingsRemoved(state, action: PayloadAction<string>) {
+      delete state[action.payload];
+    },
   },
   extraReducers: builder =>
-    builder
-      .addCase(signedIn, state => {
-        delete state[VISITOR_KEY];
-      })
-      .addCase(accountDeleted, (state, action) => {
-        delete state[action.payload.userId];
-      }),
+    builder.addCase(accountDeleted, (state, action) => {
+      delete state[action.payload.userId];
+    }),
 });
 
-export const {monitorSettingsStored} = monitorSettingsSlice.actions;
+export const {monitorSettingsStored, monitorSettingsRemoved} =
+  monitorSettingsSlice.actions;
 
 /** Undefined until the user has saved settings on any phone. */
 export function selectMonitorSettings(

@@ -17,7 +17,7 @@ export function enqueue(
 ): AppThunk {
   return dispatch => {
     if (ownerId !== null) {
-      dispatch(enqueued(ownerId, operation));
+      dispatch(enqueued(ownerId, [operation]));
       const syncState = getQueuedSyncState(operation);
       dispatch(syncStateChanged({operation, syncState}));
     }
@@ -31,6 +31,15 @@ export function selectIsQueued(
   operation: Pick<Operation, 'kind' | 'id'>,
 ): boolean {
   return ownerId !== null && getItemKey(ownerId, operation) in state.outbox;
+}
+
+export function selectIsDeletionQueued(
+  state: RootState,
+  ownerId: string,
+  videoId: string,
+): boolean {
+  const key = getItemKey(ownerId, {kind: 'deleteVideo', id: videoId});
+  return state.outbox[key]?.operation.kind === 'deleteVideo';
 }
 
 /** Removes any operation on the record that `operation` names. */

@@ -10,6 +10,7 @@ export type ReviewCoach = Pick<
 /**
  * What an outbox item does. `id` names the record or the review. A `save`
  * operation holds no data: it sends the record as it is at that time.
+ * `attachmentId` names a directory with the request's body and files.
  */
 export type Operation =
   | {kind: 'saveVideo'; id: string}
@@ -28,8 +29,14 @@ export type Operation =
       title: string;
       note: string;
       coach: ReviewCoach;
+      attachmentId: string;
     }
-  | {kind: 'completeReview'; id: string; hasAudio: boolean}
+  | {
+      kind: 'completeReview';
+      id: string;
+      hasAudio: boolean;
+      attachmentId: string;
+    }
   | {kind: 'cancelReview'; id: string};
 
 export type OperationKind = Operation['kind'];
@@ -60,6 +67,10 @@ export function getItemKey(
   {kind, id}: Pick<Operation, 'kind' | 'id'>,
 ): string {
   return `${ownerId}:${SUBJECTS[kind]}:${id}`;
+}
+
+export function isSameOperation(first: Operation, second?: Operation): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** Sets `syncState` on the record that `operation` saves. */

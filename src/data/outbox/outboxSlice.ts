@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ErrorCode} from 'data/api/apiError';
 import {accountDeleted} from 'data/session/sessionSlice';
 import {v4 as createUuid} from 'uuid';
-import {getItemKey, type Operation} from './operation';
+import {getItemKey, isSameOperation, type Operation} from './operation';
 
 export type UploadName = 'video' | 'thumbnail' | 'image' | 'audio';
 
@@ -20,28 +20,34 @@ export type OutboxItem = {
   errorCode: ErrorCode | null;
 };
 
-type Enqueued = Omit<OutboxItem, 'uploads' | 'errorCode'>;
+function createItem(ownerId: string, operation: Operation): OutboxItem {
+  return {
+    key: getItemKey(ownerId, operation),
+    ownerId,
+    operation,
+    mutationId: createUuid(),
+    queuedAt: new Date().toISOString(),
+    uploads: {},
+    errorCode: null,
+  };
+}
 
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: {} as Record<string, OutboxItem>,
   reducers: {
     enqueued: {
-      prepare: (ownerId: string, operation: Operation) => ({
-        payload: {
-          key: getItemKey(ownerId, operation),
-          ownerId,
-          operation,
-          mutationId: createUuid(),
-          queuedAt: new Date().toISOString(),
-        },
+      prepare: (ownerId: string, operations: Operation[]) => ({
+        payload: operations.map(operation => createItem(ownerId, operation)),
       }),
-      reducer(state, {payload}: PayloadAction<Enqueued>) {
-        const previous = state[payload.key];
-        const isSameKind = previous?.operation.kind === payload.operation.kind;
-        // Renaming a video must not restart its upload.
-        const uploads = isSameKind ? previous.uploads : {};
-        state[payload.key] = {...payload, uploads, errorCode: null};
+      reducer(state, action: PayloadAction<OutboxItem[]>) {
+        for (const item of action.payload) {
+          const previous = state[item.key];
+          // Renaming a video must not restart its upload.
+          state[item.key] = isSameOperation(item.operation, previous?.operation)
+            ? {...item, uploads: previous.uploads}
+            : item;
+        }
       },
     },
     uploadChanged(
@@ -52,6 +58,11 @@ export const outboxSlice = createSlice({
     ) {
       if (state[payload.key]) {
         state[payload.key].uploads[payload.name] = payload.upload;
+      }
+    },
+    uploadsCleared(state, action: PayloadAction<string>) {
+      if (state[action.payload]) {
+        state[action.payload].uploads = {};
       }
     },
     errorChanged(
@@ -76,5 +87,5 @@ export const outboxSlice = createSlice({
     }),
 });
 
-export const {enqueued, uploadChanged, errorChanged, dequeued} =
+export const {enqueued, uploadChanged, uploadsCleared, errorChanged, dequeued} =
   outboxSlice.actions;

@@ -1,5 +1,6 @@
 import {DataError} from 'data/api/apiError';
 import {enqueue, selectIsQueued} from 'data/outbox/enqueue';
+import {requireRecord} from 'data/records/requireRecord';
 import {selectHasPendingReview} from 'data/reviews/reviewSelectors';
 import {requireUserId} from 'data/session/requireUserId';
 import {selectUserId} from 'data/session/sessionSelectors';
@@ -26,11 +27,7 @@ export type NewVideo = VideoMeasurements &
 export type VideoChanges = Partial<Omit<VideoMetadata, 'createdAt'>>;
 
 export function requireVideo(state: RootState, videoId: string): Video {
-  const video = selectVideo(state, videoId);
-  if (!video) {
-    throw new DataError('not_found', `Video ${videoId} does not exist`);
-  }
-  return video;
+  return requireRecord(selectVideo(state, videoId), videoId);
 }
 
 /** Adds a private, local video for the current account or the visitor. */
