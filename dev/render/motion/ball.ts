@@ -60,8 +60,8 @@ export function calculateFlightPosition(
   return position;
 }
 
-/** The ball rolls to the hole and drops below the ground. */
-export function calculatePuttPosition(timeS: number): Vector3 {
+/** The ball rolls to the hole; returns null once it has dropped in. */
+export function calculatePuttPosition(timeS: number): Vector3 | null {
   const position = new Vector3(...CLUBS.putter.ballPosition);
   position.x += PUTT_DISTANCE_M * calculateRollProgress(timeS, PUTT_DURATION_S);
   const dropProgress = MathUtils.smoothstep(
@@ -70,7 +70,7 @@ export function calculatePuttPosition(timeS: number): Vector3 {
     0.96,
   );
   position.y -= dropProgress * 3 * BALL_RADIUS_M;
-  return position;
+  return position.y > 0 ? position : null;
 }
 
 /** The ball rolls from `releaseOffset` to the tee; `timeS` counts from impact. */
