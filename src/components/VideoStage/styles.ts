@@ -1,0 +1,25 @@
+import {StyleSheet} from 'react-native';
+
+const fill = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+} as const;
+
+export const styles = StyleSheet.create({
+  stage: {flex: 1, overflow: 'hidden'},
+  fill,
+  still: {...fill, width: '100%', height: '100%'},
+  mirrored: {transform: [{scaleX: -1}]},
+  backdrop: {...fill, opacity: 0.6, pointerEvents: 'none'},
+  // An unmounted surface would stop the playback clock that the stills follow.
+  collapsedSurface: {
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    width: 1,
+    height: 1,
+  },
+});

@@ -1,0 +1,70 @@
+import {PlaybackControls} from 'components/PlaybackControls';
+import {ToolRail} from 'components/ToolRail';
+import {VideoStage, type VideoStageProps} from 'components/VideoStage';
+import {WorkspaceLayout} from 'components/WorkspaceLayout';
+import {alignDrawings} from 'features/drawing/frameDrawings';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {styles} from './styles';
+
+export type VideoWorkspaceProps = Omit<
+  VideoStageProps,
+  'hasAdjacentVideo' | 'ghostOpacity' | 'onTouchStart'
+> & {
+  header: ReactNode;
+  /** Floats over the top left of the stage. */
+  topControls?: ReactNode;
+  /** Floats over the bottom of the stage. */
+  bottomControls?: ReactNode;
+  /** The row above the slider. */
+  timelineHeader?: ReactNode;
+  /** Frame indexes to mark on the slider, besides the annotated frames. */
+  sliderMarks?: readonly number[];
+  /** Below the transport. */
+  panel?: ReactNode;
+  /** Hides the timeline header, the slider, the ruler and the transport. */
+  areControlsHidden?: boolean;
+};
+
+/** A whole screen for studying one video: stage, tool rail and playback controls. */
+export function VideoWorkspace({
+  header,
+  topControls,
+  bottomControls,
+  timelineHeader,
+  sliderMarks,
+  panel,
+  areControlsHidden = false,
+  ...stageProps
+}: VideoWorkspaceProps) {
+  const {player, editor, backgroundDrawings = []} = stageProps;
+  const annotatedFrameIndexes = [
+    ...alignDrawings(backgroundDrawings, player.frameTable),
+    ...editor.drawings,
+  ].map(drawing => drawing.frameIndex);
+
+  return (
+    <WorkspaceLayout
+      header={header}
+      stage={
+        <>
+          <VideoStage {...stageProps} />
+          <View style={styles.topControls}>{topControls}</View>
+          <View style={styles.bottomControls}>{bottomControls}</View>
+          {!editor.isReadOnly && <ToolRail editor={editor} />}
+        </>
+      }
+      timelineHeader={!areControlsHidden && timelineHeader}
+      controls={
+        !areControlsHidden && (
+          <PlaybackControls
+            player={player}
+            positionFrameIndexes={sliderMarks}
+            annotatedFrameIndexes={annotatedFrameIndexes}
+          />
+        )
+      }
+      panel={panel}
+    />
+  );
+}

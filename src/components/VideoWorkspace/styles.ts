@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from 'theme';
+
+const INSET = spacing.sm + 2;
+
+const floatingRow = {
+  position: 'absolute',
+  left: INSET,
+  right: INSET,
+  alignItems: 'flex-start',
+  pointerEvents: 'box-none',
+} as const;
+
+export const styles = StyleSheet.create({
+  // The right margin leaves room for the tool rail.
+  topControls: {...floatingRow, top: INSET, right: 64, gap: spacing.sm},
+  bottomControls: {...floatingRow, bottom: INSET, gap: spacing.sm},
+});
