@@ -1,9 +1,22 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+// Each entry of src/ is importable by its name, as in `components/Button`.
+const sourceDirectory = path.join(__dirname, 'src');
+const sourceAliases = Object.fromEntries(
+  fs.readdirSync(sourceDirectory).map(entry => {
+    const {name} = path.parse(entry);
+    return [name, `./src/${name}`];
+  }),
+);
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    ['module-resolver', {cwd: __dirname, alias: sourceAliases}],
     [
-      'module-resolver',
-      {root: ['./src'], extensions: ['.ts', '.tsx', '.json']},
+      'transform-inline-environment-variables',
+      {include: ['THROUGHLINE_API_URL']},
     ],
     // zod uses `export * as`, which the React Native preset does not compile.
     '@babel/plugin-transform-export-namespace-from',

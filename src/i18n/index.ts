@@ -1,4 +1,5 @@
 import {I18n} from 'i18n-js';
+import numberFormats from 'i18n-js/json/en.json';
 import {en} from './en';
 
 type PluralForms = {one: string; other: string};
@@ -11,7 +12,8 @@ type CatalogKey<Catalog> = {
 
 export type TranslationKey = CatalogKey<typeof en>;
 
-export const i18n = new I18n({en});
+export const i18n = new I18n(numberFormats);
+i18n.store({en});
 
 /** Returns the catalog text for `key`, with each `%{name}` replaced from `values`. */
 export function t(

@@ -2,6 +2,8 @@ import {useStackNavigation} from 'navigation/hooks';
 import {Avatar} from 'components/Avatar';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useAppSelector} from 'data/hooks';
+import {selectUser} from 'data/session/sessionSelectors';
 import {t} from 'i18n';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -11,6 +13,7 @@ type Props = {title: string; actions?: ReactNode};
 
 export function TabHeader({title, actions}: Props) {
   const navigation = useStackNavigation();
+  const user = useAppSelector(selectUser);
   return (
     <View style={styles.header}>
       <Text
@@ -25,7 +28,7 @@ export function TabHeader({title, actions}: Props) {
         aria-label={t('common.profile')}
         hitSlop={4}
         onPress={() => navigation.navigate('Profile')}>
-        <Avatar />
+        <Avatar nickname={user?.nickname} imageUrl={user?.avatarUrl} />
       </Touchable>
     </View>
   );

@@ -1,4 +1,5 @@
 import {Text} from 'components/Text';
+import {countCharacters} from 'features/text/countCharacters';
 import {useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {colors, maxFontScale} from 'theme';
@@ -24,7 +25,7 @@ export function TextField({
   ...props
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = Array.from(props.value ?? '').length;
+  const characterCount = countCharacters(props.value ?? '');
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>

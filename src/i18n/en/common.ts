@@ -8,6 +8,7 @@ export const common = {
   more: 'More',
   profile: 'Profile',
   retry: 'Retry',
+  reloadList: 'Couldn’t update this list. Retry',
   save: 'Save',
   share: 'Share',
   signIn: 'Sign in',

@@ -1,5 +1,8 @@
+import {SignInScreen} from 'screens/sign-in';
 import type {RouteTable} from './routeTable';
 
 export type AccountParamList = {SignIn: undefined};
 
-export const accountRoutes: Partial<RouteTable<AccountParamList>> = {};
+export const accountRoutes: RouteTable<AccountParamList> = {
+  SignIn: {component: SignInScreen},
+};

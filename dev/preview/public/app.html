@@ -1,0 +1,28 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Throughline</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/fonts.css" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #050505;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
+  </body>
+</html>

@@ -1,0 +1,16 @@
+@font-face {
+  font-family: Nunito-SemiBold;
+  src: url(/fonts/Nunito-SemiBold.ttf);
+}
+@font-face {
+  font-family: Nunito-Bold;
+  src: url(/fonts/Nunito-Bold.ttf);
+}
+@font-face {
+  font-family: Nunito-ExtraBold;
+  src: url(/fonts/Nunito-ExtraBold.ttf);
+}
+@font-face {
+  font-family: Nunito-Black;
+  src: url(/fonts/Nunito-Black.ttf);
+}

@@ -1,0 +1,2 @@
+/** A missing prerequisite. Its one-line message is shown without a stack trace. */
+export class StartupError extends Error {}

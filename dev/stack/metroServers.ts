@@ -1,0 +1,74 @@
+import {createDevServerMiddleware} from '@react-native-community/cli-server-api';
+import {loadConfig, runServer} from 'metro';
+import type {ConfigT} from 'metro-config';
+import path from 'node:path';
+import type {PreviewConfig} from '../preview/previewConfig';
+import type {CaughtCode} from './mailCatcher';
+import {projectDirectory} from './paths';
+import {loopbackHost} from './ports';
+import {createPreviewRoutes, previewBundlePath} from './previewRoutes';
+
+async function loadMetroConfig(
+  configPath: string,
+  port: number,
+): Promise<ConfigT> {
+  const config = await loadConfig({
+    cwd: projectDirectory,
+    config: path.join(projectDirectory, configPath),
+    port,
+  });
+  const reporter: ConfigT['reporter'] = {
+    update(event) {
+      if (event.type === 'bundling_error') {
+        console.error(event.error.message);
+      }
+    },
+  };
+  return {...config, reporter};
+}
+
+/** Serves the bundle that a debug build on a phone loads. */
+export async function startPhoneMetro(
+  host: string,
+  port: number,
+): Promise<void> {
+  const config = await loadMetroConfig('metro.config.js', port);
+  const {middleware, websocketEndpoints} = createDevServerMiddleware({
+    host,
+    port,
+    watchFolders: config.watchFolders,
+  });
+  await runServer(config, {
+    host,
+    unstable_extraMiddleware: [middleware],
+    websocketEndpoints,
+  });
+}
+
+type PreviewOptions = {
+  port: number;
+  previewConfig: PreviewConfig;
+  listCodes(): CaughtCode[];
+  isWatching: boolean;
+};
+
+/** Serves the browser preview. Resolves with its address once the first bundle is built. */
+export async function startPreviewMetro(
+  options: PreviewOptions,
+): Promise<string> {
+  const config = await loadMetroConfig(
+    'dev/preview/metro.config.js',
+    options.port,
+  );
+  await runServer(config, {
+    host: loopbackHost,
+    watch: options.isWatching,
+    unstable_extraMiddleware: [
+      createPreviewRoutes(options.previewConfig, options.listCodes),
+    ],
+  });
+  const previewUrl = `http://${loopbackHost}:${options.port}`;
+  const response = await fetch(previewUrl + previewBundlePath);
+  await response.arrayBuffer();
+  return previewUrl;
+}

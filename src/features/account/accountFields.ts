@@ -1,0 +1,38 @@
+import {countCharacters} from 'features/text/countCharacters';
+import {t} from 'i18n';
+import {z} from 'zod';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const MAX_NICKNAME_LENGTH = 20;
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(
+    z.email({
+      pattern: z.regexes.unicodeEmail,
+      error: t('account.emailInvalid'),
+    }),
+  );
+
+/** Keeps the digits of a typed or pasted code. NFKC turns full-width digits into ASCII. */
+export function extractCodeDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\D/g, '')
+    .slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+export const codeField = z
+  .string()
+  .length(SIGN_IN_CODE_LENGTH, t('account.codeInvalid'));
+
+export const nicknameField = z
+  .string()
+  .trim()
+  .min(1, t('account.nicknameRequired'))
+  .refine(
+    nickname => countCharacters(nickname) <= MAX_NICKNAME_LENGTH,
+    t('account.nicknameTooLong', {count: MAX_NICKNAME_LENGTH}),
+  );

@@ -1,0 +1,98 @@
+import type Sound from 'react-native-nitro-sound';
+import type {FileStore} from 'services/file-store/FileStore';
+import type {AudioPlayer} from './AudioPlayer';
+import type {AudioRecorder} from './AudioRecorder';
+
+type PathResolver = Pick<FileStore, 'getAbsolutePath'>;
+
+export type RecorderLibrary = Pick<
+  typeof Sound,
+  | 'addRecordBackListener'
+  | 'removeRecordBackListener'
+  | 'setSubscriptionDuration'
+  | 'startRecorder'
+  | 'stopRecorder'
+>;
+
+export type PlayerLibrary = Pick<
+  typeof Sound,
+  | 'addPlaybackEndListener'
+  | 'addPlayBackListener'
+  | 'pausePlayer'
+  | 'removePlaybackEndListener'
+  | 'removePlayBackListener'
+  | 'resumePlayer'
+  | 'seekToPlayer'
+  | 'setSubscriptionDuration'
+  | 'startPlayer'
+  | 'stopPlayer'
+>;
+
+/** Bounds how late a walkthrough event can be replayed. */
+const progressIntervalSeconds = 0.04;
+const silenceDb = -60;
+const voiceSettings = {
+  AudioChannels: 1,
+  AudioSamplingRate: 44_100,
+  AudioEncodingBitRate: 64_000,
+};
+
+function convertDbToLevel(meteringDb: number): number {
+  return Math.min(1, Math.max(0, 1 - meteringDb / silenceDb));
+}
+
+export function createNitroAudioRecorder(
+  sound: RecorderLibrary,
+  paths: PathResolver,
+): AudioRecorder {
+  return {
+    async startRecording(path, onProgress) {
+      sound.setSubscriptionDuration(progressIntervalSeconds);
+      sound.addRecordBackListener(({currentPosition, currentMetering}) =>
+        onProgress({
+          positionMs: currentPosition,
+          level: convertDbToLevel(currentMetering ?? silenceDb),
+        }),
+      );
+      await sound.startRecorder(
+        paths.getAbsolutePath(path),
+        voiceSettings,
+        true,
+      );
+    },
+    async stopRecording() {
+      sound.removeRecordBackListener();
+      await sound.stopRecorder();
+    },
+  };
+}
+
+export function createNitroAudioPlayer(
+  sound: PlayerLibrary,
+  paths: PathResolver,
+): AudioPlayer {
+  return {
+    async start(path, handlers) {
+      sound.setSubscriptionDuration(progressIntervalSeconds);
+      sound.addPlayBackListener(({currentPosition}) =>
+        handlers.onProgress(currentPosition),
+      );
+      sound.addPlaybackEndListener(() => handlers.onEnd());
+      await sound.startPlayer(paths.getAbsolutePath(path));
+    },
+    async pause() {
+      await sound.pausePlayer();
+    },
+    async resume() {
+      await sound.resumePlayer();
+    },
+    async seek(positionMs) {
+      await sound.seekToPlayer(positionMs);
+    },
+    async stop() {
+      sound.removePlayBackListener();
+      sound.removePlaybackEndListener();
+      await sound.stopPlayer();
+    },
+  };
+}
