@@ -1,5 +1,4 @@
-import {requireRecord} from 'data/records/requireRecord';
-import {openVideoFile} from 'services/video-file/openVideoFile';
+import {resolveVideoFile} from 'data/media/resolveVideoFile';
 import type {VideoEditor} from 'services/video-editor/VideoEditor';
 import {getRenditionDirectory} from './attachmentPaths';
 import type {Attempt} from './createAttempt';
@@ -20,9 +19,8 @@ export async function uploadVideoFiles(
   const {videoEditor, fileStore} = attempt.services;
   const directory = getRenditionDirectory(attempt.getItem().operation);
   const openVideo = () =>
-    openVideoFile(
-      fileStore,
-      requireRecord(attempt.getState().videos[videoId]?.localPath, videoId),
+    attempt.dispatch(
+      resolveVideoFile({kind: 'own', videoId}, {signal: attempt.signal}),
     );
 
   const thumbnailUploadId = await uploadAttachment(attempt, {

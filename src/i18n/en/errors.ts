@@ -1,8 +1,11 @@
+import type {ErrorCode} from 'data/api/apiError';
+import type {MediaErrorCode} from 'features/media/mediaError';
+
 const tryAgain = 'Something went wrong. Please try again.';
 const uploadInterrupted = 'The upload was interrupted. Please try again.';
 const signInAgain = 'Please sign in to carry on.';
 
-/** By error code. `getErrorMessage` checks that no code is missing. */
+/** By error code. The media catalog has the text of each MediaErrorCode. */
 export const errors = {
   unreachable: 'We can’t reach Throughline. Check your connection.',
   signedOut: signInAgain,
@@ -54,4 +57,4 @@ export const errors = {
   learner_code_not_found: 'No learner has that ID. Check it and try again.',
   invalid_link_transition:
     'That request has already been answered or withdrawn.',
-};
+} satisfies Record<Exclude<ErrorCode, MediaErrorCode>, string>;

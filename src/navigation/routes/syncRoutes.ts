@@ -1,5 +1,8 @@
+import {SyncQueueScreen} from 'screens/sync-queue';
 import type {RouteTable} from './routeTable';
 
 export type SyncParamList = {SyncQueue: undefined};
 
-export const syncRoutes: Partial<RouteTable<SyncParamList>> = {};
+export const syncRoutes: RouteTable<SyncParamList> = {
+  SyncQueue: {component: SyncQueueScreen},
+};
