@@ -5,3 +5,15 @@ export type TaskOptions = {
   /** `fraction` rises from 0 to 1. */
   onProgress?: (fraction: number) => void;
 };
+
+/** Options for one stage of a task, which covers `start` to `end` of its progress. */
+export function getStageOptions(
+  {signal, onProgress}: TaskOptions,
+  start: number,
+  end: number,
+): TaskOptions {
+  return {
+    signal,
+    onProgress: fraction => onProgress?.(start + (end - start) * fraction),
+  };
+}

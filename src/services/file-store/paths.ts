@@ -1,8 +1,10 @@
 import {v4 as createUuid} from 'uuid';
 
 export const CACHE_DIRECTORY = 'cache';
-/** Emptied at each launch. */
+/** Holds files only, and is emptied at each launch. */
 export const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
+/** Copies that were handed to other apps. Emptied at each launch. */
+export const SHARED_DIRECTORY = `${CACHE_DIRECTORY}/shared`;
 
 export function createTemporaryPath(extension: string): string {
   return `${TEMPORARY_DIRECTORY}/${createUuid()}.${extension}`;

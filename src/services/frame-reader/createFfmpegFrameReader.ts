@@ -2,7 +2,7 @@ import type {RawPixelData} from 'react-native-nitro-image';
 
 import {throwIfAborted} from 'features/media/mediaError';
 import {type FfmpegContext, runFfmpeg} from 'services/ffmpeg/runFfmpeg';
-import {withTemporaryPath} from 'services/file-store/withTemporaryPath';
+import {createTemporaryPath} from 'services/file-store/paths';
 
 import {listFrameIndexes, splitIntoChunks} from './frameIndexes';
 import type {FrameBatch, FrameReader, FrameRequest} from './FrameReader';
@@ -28,37 +28,42 @@ export function createFfmpegFrameReader(
 ): FrameReader {
   const {fileStore} = context;
 
-  const readSheets = (
+  async function readSheets(
     request: FrameRequest,
     sheets: number[][],
     onBatch: (batch: FrameBatch) => Promise<void>,
-  ) =>
-    withTemporaryPath(fileStore, 'sheets', async directoryPath => {
-      const {video, size, signal} = request;
-      const frameIndexes = sheets.flat();
-      const range = {
-        startFrameIndex: frameIndexes[0],
-        endFrameIndex: frameIndexes[frameIndexes.length - 1],
-      };
-      const directory = fileStore.getAbsolutePath(directoryPath);
-      await fileStore.makeDirectory(directoryPath);
-      const args = buildSheetArguments(
-        {...request, range},
-        sheets[0].length,
-        fileStore.getAbsolutePath(video.path),
-        directory,
-      );
-      await runFfmpeg(context, args, {signal});
+  ) {
+    const {video, size, signal} = request;
+    const frameIndexes = sheets.flat();
+    const range = {
+      startFrameIndex: frameIndexes[0],
+      endFrameIndex: frameIndexes[frameIndexes.length - 1],
+    };
+    const pathPrefix = createTemporaryPath('sheet');
+    const sheetPaths = sheets.map((_, index) =>
+      getSheetPath(pathPrefix, index),
+    );
+    const args = buildSheetArguments(
+      {...request, range},
+      sheets[0].length,
+      fileStore.getAbsolutePath(video.path),
+      fileStore.getAbsolutePath(pathPrefix),
+    );
 
-      for (const [index, sheetFrameIndexes] of sheets.entries()) {
-        const sheet = await decodeImage(getSheetPath(directory, index));
+    try {
+      await runFfmpeg(context, args, {signal});
+      for (const [index, path] of sheetPaths.entries()) {
+        const sheet = await decodeImage(fileStore.getAbsolutePath(path));
         throwIfAborted(signal);
         await onBatch({
-          frameIndexes: sheetFrameIndexes,
-          frames: splitSheet(sheet, size, sheetFrameIndexes.length),
+          frameIndexes: sheets[index],
+          frames: splitSheet(sheet, size, sheets[index].length),
         });
       }
-    });
+    } finally {
+      await Promise.all(sheetPaths.map(fileStore.remove));
+    }
+  }
 
   return {
     async readFrames(request, onBatch) {

@@ -14,8 +14,8 @@ function buildCropFilter({x, y, width, height}: CropRegion): string {
   return `crop=${bounds.join(':')}:exact=1`;
 }
 
-export function getSheetPath(directoryPath: string, index: number): string {
-  return `${directoryPath}/${index}.bmp`;
+export function getSheetPath(pathPrefix: string, index: number): string {
+  return `${pathPrefix}-${index}.bmp`;
 }
 
 /**
@@ -26,7 +26,7 @@ export function buildSheetArguments(
   {video, range, size, crop, stride = 1}: FrameRequest,
   framesPerSheet: number,
   inputPath: string,
-  outputDirectory: string,
+  outputPathPrefix: string,
 ): string[] {
   const filters = [
     buildTrimFilter(video, range),
@@ -42,6 +42,6 @@ export function buildSheetArguments(
     ...['-map', '0:v:0', '-vf', filters.join(',')],
     ...['-fps_mode', 'passthrough', '-enc_time_base', '1/90000'],
     ...['-c:v', 'bmp', '-f', 'image2', '-start_number', '0'],
-    `${outputDirectory.replace(/%/g, '%%')}/%d.bmp`,
+    `${outputPathPrefix.replace(/%/g, '%%')}-%d.bmp`,
   ];
 }

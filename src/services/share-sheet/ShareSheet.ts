@@ -1,5 +1,5 @@
 export type SharedFile = {
-  /** FileStore path of an MP4 or a JPEG that has no location metadata. */
+  /** FileStore path of an MP4, a JPEG or a CSV file that has no location metadata. */
   path: string;
   /** Becomes the file name that the recipient sees. */
   title: string;

@@ -97,6 +97,7 @@ export function createNativeVideoSurface(
         // Lets two panes and a voice comment play together.
         disableFocus
         mixWithOthers="mix"
+        disableAudioSessionManagement={props.isCameraRecording}
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
         onLoad={() => onReady?.()}
         onSeek={handleSeek}

@@ -1,0 +1,9 @@
+export const VIDEO_CATEGORIES = [
+  'swing',
+  'putting',
+  'weightShift',
+  'spineTurn',
+  'equipment',
+  'practiceTips',
+  'proSwings',
+] as const;
