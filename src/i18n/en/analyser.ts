@@ -53,9 +53,9 @@ export const analyser = {
   compareWith: 'Compare',
   mirror: 'Mirror for a left-hander',
   unmirror: 'Turn mirror off',
-  shareWithDrawings: 'Share with drawings',
   status: {
     local: 'Saved on this phone',
+    uploading: 'Backing up drawings',
     synced: 'Drawings saved',
     failed: 'Saved here, not backed up',
   },
@@ -83,7 +83,6 @@ export const analyser = {
     nextFrame: 'Next frame of %{title}',
     swap: 'Swap the two videos',
     replace: 'Choose another video',
-    openAnalyser: 'Open on its own',
     toImpact: 'to impact',
     afterImpact: 'after impact',
     atImpact: 'at impact',

@@ -1,9 +1,15 @@
 import type {VideoReference} from 'features/video/videoReference';
-import type {RouteTable} from './routeTable';
+import {AnalyserScreen} from 'screens/analyser';
+import {CompareScreen} from 'screens/compare';
+import {fullScreenOptions, type RouteTable} from './routeTable';
 
 export type AnalyserParamList = {
   Analyser: {video: VideoReference; frameIndex?: number};
+  /** `offsetMs` is the time in `second` minus the time in `first`, for two views of one swing. */
   Compare: {first: VideoReference; second?: VideoReference; offsetMs?: number};
 };
 
-export const analyserRoutes: Partial<RouteTable<AnalyserParamList>> = {};
+export const analyserRoutes: RouteTable<AnalyserParamList> = {
+  Analyser: {component: AnalyserScreen, options: fullScreenOptions},
+  Compare: {component: CompareScreen, options: fullScreenOptions},
+};

@@ -1,0 +1,52 @@
+import {IconButton} from 'components/IconButton';
+import {ScreenHeader} from 'components/ScreenHeader';
+import {t} from 'i18n';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Layers from 'lucide-react-native/icons/layers';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Rows2 from 'lucide-react-native/icons/rows-2';
+import type {CompareViewModel} from './useCompareViewModel';
+
+function getSubtitle({
+  isLocked,
+  isGhostShown,
+  alignmentBasis,
+}: CompareViewModel) {
+  if (!isLocked) {
+    return t('analyser.compare.unlockedHint');
+  }
+  return isGhostShown
+    ? t('analyser.compare.ghostHint')
+    : t(`analyser.compare.alignment.${alignmentBasis}`);
+}
+
+export function CompareHeader({viewModel}: {viewModel: CompareViewModel}) {
+  const isRowNext = viewModel.nextLayout === 'row';
+  return (
+    <ScreenHeader
+      title={t('analyser.compare.title')}
+      subtitle={getSubtitle(viewModel)}
+      actions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label={t('analyser.compare.draw')}
+            isSelected={viewModel.isDrawing}
+            onPress={viewModel.toggleDrawing}
+          />
+          <IconButton
+            icon={Layers}
+            label={t('analyser.compare.ghost')}
+            isSelected={viewModel.isGhostShown}
+            onPress={viewModel.toggleGhost}
+          />
+          <IconButton
+            icon={isRowNext ? Columns2 : Rows2}
+            label={t(`analyser.compare.${isRowNext ? 'useRow' : 'useColumn'}`)}
+            onPress={viewModel.showNextLayout}
+          />
+        </>
+      }
+    />
+  );
+}

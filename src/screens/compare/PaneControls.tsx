@@ -1,0 +1,78 @@
+import {ActionSheet} from 'components/ActionSheet';
+import {Chip} from 'components/Chip';
+import {t} from 'i18n';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import Replace from 'lucide-react-native/icons/replace';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {PaneFrameCounter} from './PaneFrameCounter';
+import {styles} from './styles';
+import type {CompareViewModel} from './useCompareViewModel';
+import type {Pane} from './usePane';
+
+type Props = {pane: Pane; viewModel: CompareViewModel; onReplace: () => void};
+
+/** What floats over one pane: its title with a menu, and its frame counter. */
+export function PaneControls({pane, viewModel, onReplace}: Props) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const {isLocked, isGhostShown, isSwapped} = viewModel;
+  const isActive = viewModel.activePane === pane;
+  const isStacked = viewModel.layout === 'column' && !isGhostShown;
+  const isUpper = (pane.name === 'first') !== isSwapped;
+
+  return (
+    <View
+      style={[
+        styles.paneControls,
+        isStacked && !isUpper && styles.lowerPaneControls,
+        isStacked && isUpper && !isLocked && styles.upperPaneControls,
+      ]}>
+      <View style={styles.paneTitle}>
+        <Chip
+          variant="scrim"
+          label={pane.title}
+          accessibilityLabel={t('analyser.compare.paneOptions', {
+            title: pane.title,
+          })}
+          icon={pane.isMirrored ? FlipHorizontal2 : undefined}
+          trailingIcon={ChevronDown}
+          isSelected={isActive && (!isLocked || viewModel.isDrawing)}
+          onPress={() => {
+            viewModel.pauseBoth();
+            setIsMenuOpen(true);
+          }}
+        />
+      </View>
+      <PaneFrameCounter
+        pane={pane}
+        isLocked={isLocked}
+        isActive={isActive}
+        onActivate={() => viewModel.activatePane(pane.name)}
+      />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={pane.title}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          {
+            label: t(pane.isMirrored ? 'analyser.unmirror' : 'analyser.mirror'),
+            icon: FlipHorizontal2,
+            onPress: pane.toggleMirror,
+          },
+          {
+            label: t('analyser.compare.swap'),
+            icon: ArrowLeftRight,
+            onPress: viewModel.swapPanes,
+          },
+          {
+            label: t('analyser.compare.replace'),
+            icon: Replace,
+            onPress: onReplace,
+          },
+        ]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import {StyleSheet} from 'react-native';
+import {colors, minTouchSize, radius, spacing} from 'theme';
+
+const INSET = spacing.sm + 2;
+/** Keeps a pane's controls clear of the sync pill between two stacked panes. */
+const SEAM_INSET = spacing.xl;
+
+const fill = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+} as const;
+
+export const styles = StyleSheet.create({
+  stage: {flex: 1},
+  layer: {...fill, zIndex: 0, gap: 2, pointerEvents: 'box-none'},
+  besideRail: {right: minTouchSize + spacing.sm},
+  pane: {flex: 1},
+  overlaidPane: fill,
+  ghostPane: {zIndex: 1},
+  paneControls: {
+    flex: 1,
+    justifyContent: 'space-between',
+    padding: INSET,
+    pointerEvents: 'box-none',
+  },
+  upperPaneControls: {paddingBottom: SEAM_INSET},
+  lowerPaneControls: {paddingTop: SEAM_INSET},
+  paneTitle: {flexDirection: 'row', pointerEvents: 'box-none'},
+  frameCounter: {
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
+  lockedFrameCounter: {
+    paddingHorizontal: INSET,
+    paddingVertical: 3,
+    pointerEvents: 'none',
+  },
+  frameButton: {
+    flexShrink: 1,
+    minHeight: minTouchSize,
+    justifyContent: 'center',
+  },
+  syncArea: {
+    ...fill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  lowSyncArea: {
+    justifyContent: 'flex-end',
+    paddingBottom: minTouchSize + INSET * 2,
+  },
+  ghostRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  ghostSlider: {flex: 1, height: minTouchSize},
+  ghostValue: {minWidth: 36, textAlign: 'right'},
+});
