@@ -15,6 +15,8 @@ const SIDE_CELLS = 2 * HALF_SIDE_CELLS + 1;
 const SPOT_RADIUS_CELLS = 3.2;
 const MIN_TOLERANCE_LUMA = 6;
 const RELATIVE_TOLERANCE = 0.15;
+/** A club or a shoe differs from the ground by more than grass or a divot. */
+const OBJECT_TOLERANCE_FACTOR = 1.7;
 /** Above this correlation, a change of brightness is a change of light. */
 const SAME_TEXTURE_CORRELATION = 0.7;
 /** Below this share of the ground's variance, something smooth covers it. */
@@ -36,21 +38,34 @@ export function createGround(): Ground {
   };
 }
 
-/** Blends the ground around a visible ball in; a `weight` of 1 replaces it. */
+function calculateTolerance(ball: Blob): number {
+  return MIN_TOLERANCE_LUMA + RELATIVE_TOLERANCE * ball.groundLuma;
+}
+
+/**
+ * Blends the ground around a visible ball in; a `weight` of 1 replaces it.
+ * Returns the clutter: the share of the surroundings that is not plain ground.
+ */
 export function learnGround(
   ground: Ground,
   view: PlaneView,
   ball: Blob,
   weight: number,
-): void {
+): number {
   sampleGrid(ground.patch, view, ball, ball.radiusPx);
   const {reference} = ground;
   const {pixels} = ground.patch;
   const {groundLuma} = ball;
+  const tolerance = OBJECT_TOLERANCE_FACTOR * calculateTolerance(ball);
+  let objectCellCount = 0;
   for (let index = 0; index < reference.length; index++) {
     const luma = SPOT_MASK[index] ? groundLuma : pixels[index];
     reference[index] += weight * (luma - reference[index]);
+    if (luma > groundLuma + tolerance || luma < groundLuma - tolerance) {
+      objectCellCount++;
+    }
   }
+  return objectCellCount / SURROUNDING_CELL_COUNT;
 }
 
 /** Returns the change of light, or null if the texture has disappeared. */
@@ -99,7 +114,7 @@ export function measureGroundMismatch(
   }
   const {reference} = ground;
   const {pixels} = ground.patch;
-  const tolerance = MIN_TOLERANCE_LUMA + RELATIVE_TOLERANCE * ball.groundLuma;
+  const tolerance = calculateTolerance(ball);
   let spotCount = 0;
   let surroundingCount = 0;
   for (let index = 0; index < reference.length; index++) {
