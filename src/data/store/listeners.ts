@@ -1,7 +1,13 @@
+import {registerCaptureListeners} from 'data/capture/recoverRecordings';
 import {registerMediaListeners} from 'data/media/mediaListeners';
+import {registerReviewAudioListeners} from 'data/reviews/reviewAudio';
+import {registerDraftListeners} from 'data/reviews/reviewDraftThunks';
 import type {AppStartListening} from './types';
 
 /** Each function registers the action listeners of one area. */
 export const LISTENER_REGISTRARS: ((start: AppStartListening) => void)[] = [
+  registerCaptureListeners,
+  registerDraftListeners,
   registerMediaListeners,
+  registerReviewAudioListeners,
 ];

@@ -137,6 +137,8 @@ export const capture = {
       title: 'Camera files',
       open: 'Files',
       count: {one: '1 video', other: '%{count} videos'},
+      reconnect:
+        'Connect to the camera to see its videos. Paused imports pick up where they stopped.',
       emptyTitle: 'No videos on the card',
       emptyMessage: 'Record a swing with the camera and it will show up here.',
       import: 'Import %{title}',

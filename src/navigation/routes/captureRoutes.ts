@@ -1,5 +1,17 @@
-import type {RouteTable} from './routeTable';
+import {CameraFilesScreen} from 'screens/camera-files';
+import {CaptureScreen} from 'screens/capture';
+import {ConnectedCameraScreen} from 'screens/connected-camera';
+import {fullScreenOptions, type RouteTable} from './routeTable';
 
-export type CaptureParamList = {Capture: undefined};
+/** The last two open above Capture, which owns the camera's connection. */
+export type CaptureParamList = {
+  Capture: undefined;
+  ConnectedCamera: undefined;
+  CameraFiles: undefined;
+};
 
-export const captureRoutes: Partial<RouteTable<CaptureParamList>> = {};
+export const captureRoutes: RouteTable<CaptureParamList> = {
+  Capture: {component: CaptureScreen, options: fullScreenOptions},
+  ConnectedCamera: {component: ConnectedCameraScreen},
+  CameraFiles: {component: CameraFilesScreen},
+};

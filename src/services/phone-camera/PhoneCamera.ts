@@ -36,6 +36,8 @@ export type PhoneCameraProps = {
   hasAudio: boolean;
   isActive: boolean;
   resizeMode: 'cover' | 'contain';
+  /** Adds a frame stream to the session. It costs power, so it is off unless needed. */
+  isStreamingFrames: boolean;
   /** Null turns ball detection off. A new object restarts the detector. */
   ballRegion: BallRegion | null;
   /** Must be stable, or the detector restarts. */

@@ -51,8 +51,14 @@ function useBallFrameOutput({ballRegion, onBallReport}: PhoneCameraProps) {
 
 export function createVisionPhoneCamera(fileStore: FileStore): PhoneCamera {
   return function VisionPhoneCamera(props: PhoneCameraProps) {
-    const {position, fps, hasAudio, isActive, onSessionChange} = props;
-    const isDetecting = props.ballRegion !== null;
+    const {
+      position,
+      fps,
+      hasAudio,
+      isActive,
+      isStreamingFrames,
+      onSessionChange,
+    } = props;
     const window = useWindowDimensions();
     const isLandscape = window.width > window.height;
     const device = useCameraDevice(position);
@@ -62,7 +68,7 @@ export function createVisionPhoneCamera(fileStore: FileStore): PhoneCamera {
     });
     const frameOutput = useBallFrameOutput(props);
     const {isReady, selectedFps, eventHandlers} = useCameraReadiness(
-      [device?.id, fps, hasAudio, isDetecting].join(),
+      [device?.id, fps, hasAudio, isStreamingFrames].join(),
     );
 
     const session = useMemo((): PhoneCameraSession | null => {
@@ -101,7 +107,7 @@ export function createVisionPhoneCamera(fileStore: FileStore): PhoneCamera {
         // Given a position that has no camera, the library calls `onError`.
         device={device ?? position}
         isActive={isActive}
-        outputs={isDetecting ? [videoOutput, frameOutput] : [videoOutput]}
+        outputs={isStreamingFrames ? [videoOutput, frameOutput] : [videoOutput]}
         constraints={[{fps}]}
         // A mirrored swing would look left-handed, and `auto` mirrors the preview
         // without setting `frame.isMirrored`.

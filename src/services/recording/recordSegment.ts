@@ -13,13 +13,18 @@ export async function recordSegment(
   shouldEnd: (durationMs: number) => boolean,
 ): Promise<Segment> {
   const recording = await recorder.start('segment');
-  let startedAtMs = Date.now();
+  const calledAtMs = Date.now();
+  let firstFrameAtMs: number | undefined;
   const timer = setInterval(() => {
     const durationMs = recording.getDurationMs();
     // The first frame can precede or follow the start call by a fraction of a
-    // second, so the recorder's own duration dates it.
+    // second, so the recorder's own duration dates it. That duration lags, and
+    // freezes on an interruption, so the earliest estimate is the best.
     if (durationMs > 0) {
-      startedAtMs = Date.now() - durationMs;
+      firstFrameAtMs = Math.min(
+        firstFrameAtMs ?? Infinity,
+        Date.now() - durationMs,
+      );
     }
     if (shouldEnd(durationMs)) {
       clearInterval(timer);
@@ -28,5 +33,5 @@ export async function recordSegment(
   }, POLL_INTERVAL_MS);
   const result = await recording.result;
   clearInterval(timer);
-  return {...result, startedAtMs};
+  return {...result, startedAtMs: firstFrameAtMs ?? calledAtMs};
 }

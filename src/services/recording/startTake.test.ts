@@ -6,16 +6,18 @@ import {startTake, type Take} from './startTake';
 
 let camera: ScriptedRecorder;
 let phone: ScriptedRecorder;
+let stopController: AbortController;
 
 beforeEach(() => {
   jest.useFakeTimers({now: 0});
+  stopController = new AbortController();
   camera = createScriptedRecorder('camera');
   phone = createScriptedRecorder('phone');
 });
 afterEach(() => jest.useRealTimers());
 
 async function recordBothForOneSecond(): Promise<Take> {
-  const take = startTake([camera, phone]);
+  const take = startTake([camera, phone], stopController.signal);
   await jest.advanceTimersByTimeAsync(1000);
   return take;
 }
@@ -23,7 +25,7 @@ async function recordBothForOneSecond(): Promise<Take> {
 it('reports when each camera began', async () => {
   const take = await recordBothForOneSecond();
 
-  take.stop();
+  stopController.abort();
   await jest.runAllTimersAsync();
 
   expect(await take.results).toMatchObject([
@@ -53,9 +55,20 @@ it('stops the connected camera when the phone is interrupted', async () => {
 it('discards the first file when the second camera fails to start', async () => {
   phone.startError = new Error('camera is busy');
 
-  const outcome = startTake([camera, phone]).catch(error => error);
+  const outcome = startTake([camera, phone], stopController.signal).catch(
+    error => error,
+  );
   await jest.runAllTimersAsync();
 
   expect(await outcome).toBe(phone.startError);
   expect(camera.files[0].isDiscarded).toBe(true);
+});
+
+it('stops a take that was told to stop while it was starting', async () => {
+  startTake([phone], stopController.signal);
+
+  stopController.abort();
+  await jest.runAllTimersAsync();
+
+  expect(phone.files[0].endMs).toBe(150);
 });

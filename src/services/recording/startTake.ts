@@ -7,14 +7,17 @@ export type TakeResult = RecordingResult & {
 };
 
 /** One manual recording on each of one or two cameras. */
-export type Take = {stop(): void; results: Promise<TakeResult[]>};
+export type Take = {results: Promise<TakeResult[]>};
 
 /**
  * Starts the recorders in order, so list the one most likely to fail first. If
  * one fails, the others' files are discarded. Losing the connected camera leaves
  * the phone recording; any other end stops both.
  */
-export async function startTake(recorders: Recorder[]): Promise<Take> {
+export async function startTake(
+  recorders: Recorder[],
+  stopSignal: AbortSignal,
+): Promise<Take> {
   const stopFunctions: (() => void)[] = [];
   const results: Promise<TakeResult>[] = [];
   const stop = () => stopFunctions.forEach(stopRecording => stopRecording());
@@ -40,5 +43,9 @@ export async function startTake(recorders: Recorder[]): Promise<Take> {
     );
     throw error;
   }
-  return {stop, results: Promise.all(results)};
+  stopSignal.addEventListener('abort', stop);
+  if (stopSignal.aborted) {
+    stop();
+  }
+  return {results: Promise.all(results)};
 }
