@@ -1,4 +1,5 @@
 import {ErrorBoundary} from 'components/ErrorBoundary';
+import {StorageNotice} from 'components/StorageNotice';
 import {ToastHost} from 'components/Toast';
 import {startStore} from 'data/startStore';
 import {RootNavigator} from 'navigation/RootNavigator';
@@ -36,6 +37,7 @@ export function App({services, children}: Props) {
           {startedStore && (
             <Provider store={startedStore.store}>
               <PersistGate persistor={startedStore.persistor}>
+                <StorageNotice />
                 <RootNavigator />
                 {children}
               </PersistGate>

@@ -5,7 +5,7 @@ import {createRoot} from 'react-dom/client';
 import {createPreviewServices} from './createPreviewServices';
 import {ControlPanel} from './panel/ControlPanel';
 import {PhoneFrame} from './PhoneFrame';
-import type {NetworkMode} from './platform/simulatedNetwork';
+import type {NetworkMode} from '../fakes/simulatedNetwork';
 import type {PreviewContext} from './previewContext';
 import {createStoredSetting} from './storedSetting';
 

@@ -1,4 +1,4 @@
-import type {NetworkMode} from './platform/simulatedNetwork';
+import type {NetworkMode} from '../fakes/simulatedNetwork';
 import type {PreviewConfig} from './previewConfig';
 import type {StoredSetting} from './storedSetting';
 

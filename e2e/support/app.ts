@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {StackParamList} from 'navigation/paramLists';
 import type {PermissionName} from 'services/permissions/Permissions';
-import type {NetworkMode} from '../../dev/preview/platform/simulatedNetwork';
+import type {NetworkMode} from '../../dev/fakes/simulatedNetwork';
 
 export async function signIn(
   page: Page,

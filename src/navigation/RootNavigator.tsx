@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native-stack';
 import {useAppSelector} from 'data/hooks';
 import {selectSessionStatus} from 'data/session/sessionSelectors';
+import {useSessionExpiryNotice} from 'hooks/useSessionExpiryNotice';
 import {ProfileSetupScreen} from 'screens/profile-setup';
 import {colors} from 'theme';
 import {navigationRef} from './navigationRef';
@@ -47,6 +48,7 @@ const screenOptions: NativeStackNavigationOptions = {
 
 export function RootNavigator() {
   const sessionStatus = useAppSelector(selectSessionStatus);
+  useSessionExpiryNotice();
   return (
     <NavigationContainer
       ref={navigationRef}

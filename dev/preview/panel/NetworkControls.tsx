@@ -1,5 +1,5 @@
 import type {PlatformControls} from '../platform/createPreviewPlatformServices';
-import type {NetworkMode} from '../platform/simulatedNetwork';
+import type {NetworkMode} from '../../fakes/simulatedNetwork';
 import {useStoredSetting} from '../storedSetting';
 
 const modeOptions: {mode: NetworkMode; label: string}[] = [

@@ -1,16 +1,18 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import axios from 'axios';
 import {appStateLifecycle} from 'services/app-lifecycle/appStateLifecycle';
+import {openWebSocket} from 'services/event-socket/openWebSocket';
 import type {FileStore} from 'services/file-store/FileStore';
 import type {PermissionName} from 'services/permissions/Permissions';
 import type {PlatformServices} from 'services/platformServices';
 import type {Tokens} from 'services/token-store/TokenStore';
+import {createSimulatedNetwork} from '../../fakes/simulatedNetwork';
 import type {PreviewContext} from '../previewContext';
 import {createStoredSetting} from '../storedSetting';
 import {
   createBrowserAudioPlayer,
   createBrowserAudioRecorder,
 } from './browserAudio';
-import {createSimulatedNetwork} from './simulatedNetwork';
 
 export function createPreviewPlatformServices(
   {deviceId, config, networkMode}: PreviewContext,
@@ -29,7 +31,10 @@ export function createPreviewPlatformServices(
     deniedPermissions.get().includes(name) ? 'denied' : 'granted';
 
   const services: PlatformServices = {
-    ...createSimulatedNetwork(networkMode),
+    ...createSimulatedNetwork(
+      {httpAdapter: axios.getAdapter('xhr'), openSocket: openWebSocket},
+      networkMode,
+    ),
     apiBaseUrl: config.apiUrl,
     keyValueStorage: createAsyncStorage(`throughline-${deviceId}`),
     tokenStore: {

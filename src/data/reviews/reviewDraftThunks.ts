@@ -125,7 +125,7 @@ function deleteDraftsWhere(
     );
 }
 
-export function listenForObsoleteDrafts(
+export function registerDraftListeners(
   startListening: AppStartListening,
 ): void {
   startListening({

@@ -37,6 +37,7 @@ export const PERSISTED_SLICES = {
   savedImages: createJsonCodec(
     createFieldGuard({id: 'string', createdAt: 'string'}),
   ),
+  seenReviews: createJsonCodec(isNumber),
   session: createJsonCodec(
     (value, key) => key !== 'user' || value === null || hasUserFields(value),
   ),

@@ -15,6 +15,7 @@ import {preferencesSlice} from 'data/preferences/preferencesSlice';
 import {pendingReviewsSlice} from 'data/reviews/pendingReviewsSlice';
 import {reviewDraftsSlice} from 'data/reviews/reviewDraftsSlice';
 import {savedImagesSlice} from 'data/saved-images/savedImagesSlice';
+import {seenReviewsSlice} from 'data/reviews/seenReviewsSlice';
 import {sessionSlice} from 'data/session/sessionSlice';
 import {shotSessionsSlice} from 'data/shot-sessions/shotSessionsSlice';
 import {syncCursorsSlice} from 'data/sync/syncCursorsSlice';
@@ -39,6 +40,7 @@ export const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
   reviewDrafts: reviewDraftsSlice.reducer,
   savedImages: savedImagesSlice.reducer,
+  seenReviews: seenReviewsSlice.reducer,
   session: sessionSlice.reducer,
   shotSessions: shotSessionsSlice.reducer,
   storageStatus: storageStatusSlice.reducer,

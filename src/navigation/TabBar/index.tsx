@@ -2,6 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {Gradient} from 'components/Gradient';
 import {Icon} from 'components/Icon';
 import {Touchable} from 'components/Touchable';
+import {useReviewCounts} from 'hooks/useReviewCounts';
 import {t} from 'i18n';
 import Film from 'lucide-react-native/icons/film';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -15,6 +16,7 @@ import {styles} from './styles';
 import {TabButton} from './TabButton';
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const {badgeCount} = useReviewCounts();
   const getTabProps = (name: keyof TabParamList) => ({
     isSelected: state.routes[state.index].name === name,
     onPress: () => navigation.navigate(name),
@@ -49,6 +51,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         <TabButton
           icon={MessageSquareText}
           label={t('common.tabs.reviews')}
+          badgeCount={badgeCount}
           {...getTabProps('Reviews')}
         />
         <TabButton

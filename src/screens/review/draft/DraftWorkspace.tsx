@@ -1,0 +1,41 @@
+import {CancelReviewSheet} from 'components/CancelReviewSheet';
+import {QueueEntryStatus} from 'components/QueueEntryStatus';
+import type {Review} from 'data/api/reviewsApi';
+import type {VideoFile} from 'features/media/videoFile';
+import {ReviewWorkspace} from '../ReviewWorkspace';
+import {useReviewCancellation} from '../useReviewCancellation';
+import {RecordingCard} from '../walkthrough/RecordingCard';
+import {DraftPanel} from './DraftPanel';
+import {useDraftViewModel} from './useDraftViewModel';
+
+/** A pending review as its coach edits it. */
+export function DraftWorkspace({
+  review,
+  video,
+}: {
+  review: Review;
+  video: VideoFile;
+}) {
+  const viewModel = useDraftViewModel(review.id, video);
+  const cancellation = useReviewCancellation(review, true);
+  const {closure, recorder, replay} = viewModel;
+  const isRecording = recorder.status === 'recording';
+  const replayActivity = replay.isRunning ? 'replaying' : 'none';
+  return (
+    <ReviewWorkspace
+      review={review}
+      role="coach"
+      video={video}
+      player={viewModel.player}
+      editor={viewModel.editor}
+      voiceActivity={isRecording ? 'recording' : replayActivity}
+      menuActions={closure ? [] : [cancellation.action]}>
+      {closure && <QueueEntryStatus entry={closure} />}
+      {isRecording && <RecordingCard recorder={recorder} />}
+      {!closure && !isRecording && (
+        <DraftPanel review={review} viewModel={viewModel} />
+      )}
+      <CancelReviewSheet {...cancellation.sheetProps} />
+    </ReviewWorkspace>
+  );
+}

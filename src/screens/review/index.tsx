@@ -1,0 +1,45 @@
+import {EmptyState} from 'components/EmptyState';
+import {Screen} from 'components/Screen';
+import {ScreenHeader} from 'components/ScreenHeader';
+import {PlayableVideoStatus} from 'components/PlayableVideoStatus';
+import {t} from 'i18n';
+import Ban from 'lucide-react-native/icons/ban';
+import {ReviewVideo} from './ReviewVideo';
+import {useReviewViewModel} from './useReviewViewModel';
+
+export function ReviewScreen() {
+  const {review, role, error, retry, openCancelledReviews} =
+    useReviewViewModel();
+
+  if (review?.videoUrl) {
+    return <ReviewVideo key={review.id} review={review} role={role} />;
+  }
+  return (
+    <Screen
+      variant="fullScreen"
+      header={<ScreenHeader title={review?.title ?? t('reviews.review')} />}>
+      {review ? (
+        <EmptyState
+          icon={Ban}
+          title={t('reviews.closedTitle')}
+          message={t(
+            `reviews.closedMessages.${review.closeReason ?? 'cancelled'}`,
+            {
+              name: review.learner.nickname,
+            },
+          )}
+          action={{
+            label: t('reviews.backToReviews'),
+            onPress: openCancelledReviews,
+          }}
+        />
+      ) : (
+        <PlayableVideoStatus
+          playable={
+            error ? {status: 'error', error, retry} : {status: 'loading'}
+          }
+        />
+      )}
+    </Screen>
+  );
+}

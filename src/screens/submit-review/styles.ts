@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {radius, screenMargin, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  thumbnail: {width: 64, height: 64, borderRadius: radius.md},
+  skeletonRow: {paddingHorizontal: screenMargin, paddingVertical: spacing.sm},
+});
