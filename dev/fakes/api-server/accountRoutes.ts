@@ -1,5 +1,6 @@
 import type {Schemas} from 'data/api/types';
 import {randomInt, randomUUID} from 'node:crypto';
+import {NIL, v5 as createNameUuid} from 'uuid';
 import {createAccount, isParty, type Database} from './database';
 import {check, type Routes} from './routeTypes';
 import {attachUpload} from './uploadRoutes';
@@ -21,7 +22,7 @@ function findOrCreateUser(db: Database, email: string): Schemas['Profile'] {
   const account =
     [...db.accounts.values()].find(({profile}) => profile.email === email) ??
     createAccount({
-      id: randomUUID(),
+      id: createNameUuid(`user ${++db.createdUserCount}`, NIL),
       email,
       role: null,
       nickname: '',

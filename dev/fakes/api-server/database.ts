@@ -25,6 +25,7 @@ export type Account = {
 };
 
 export type Database = {
+  createdUserCount: number;
   accounts: Map<string, Account>;
   codesByEmail: Map<string, string>;
   userIdsByAccessToken: Map<string, string>;
@@ -37,6 +38,7 @@ export type Database = {
 
 export function createDatabase(): Database {
   return {
+    createdUserCount: 0,
     accounts: new Map(),
     codesByEmail: new Map(),
     userIdsByAccessToken: new Map(),

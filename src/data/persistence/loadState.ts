@@ -91,9 +91,13 @@ export async function loadState(
     }
   });
 
+  const changedRows = {...deletedRows, ...writtenRows};
   if (pendingMigrations.length > 0) {
-    writtenRows[FORMAT_VERSION_KEY] = String(currentVersion);
+    changedRows[FORMAT_VERSION_KEY] = String(currentVersion);
+    await writeRows(storage, changedRows);
+  } else {
+    // If the corrupt rows cannot be moved now, the next launch tries again.
+    await writeRows(storage, changedRows).catch(() => undefined);
   }
-  await writeRows(storage, {...deletedRows, ...writtenRows});
   return {state, corruptKeys};
 }
