@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {screenMargin, spacing} from 'theme';
+import {colors, radius, screenMargin, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   header: {
@@ -10,4 +10,15 @@ export const styles = StyleSheet.create({
     paddingHorizontal: screenMargin,
   },
   title: {flex: 1},
+  requestDot: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    width: 14,
+    height: 14,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.trace,
+  },
 });

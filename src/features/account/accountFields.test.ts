@@ -1,4 +1,9 @@
-import {emailField, extractCodeDigits, nicknameField} from './accountFields';
+import {
+  emailField,
+  extractCodeDigits,
+  nicknameField,
+  yearCountField,
+} from './accountFields';
 
 it('normalises a capitalised email with outer spaces', () => {
   expect(emailField.parse(' Golfer@Example.COM ')).toBe('golfer@example.com');
@@ -21,4 +26,16 @@ it('accepts a nickname of 20 supplementary-plane characters', () => {
 
 it.each(['   ', 'a'.repeat(21)])('rejects the nickname %j', nickname => {
   expect(nicknameField.safeParse(nickname).success).toBe(false);
+});
+
+it.each([
+  [' 12 ', 12],
+  ['', 0],
+  ['８０', 80],
+])('reads the year count %j as %d', (text, expectedCount) => {
+  expect(yearCountField.parse(text)).toBe(expectedCount);
+});
+
+it.each(['81', '-1', '2.5', '1e1'])('rejects the year count %j', text => {
+  expect(yearCountField.safeParse(text).success).toBe(false);
 });

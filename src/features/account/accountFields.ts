@@ -34,5 +34,31 @@ export const nicknameField = z
   .min(1, t('account.nicknameRequired'))
   .refine(
     nickname => countCharacters(nickname) <= MAX_NICKNAME_LENGTH,
-    t('account.nicknameTooLong', {count: MAX_NICKNAME_LENGTH}),
+    t('common.tooLong', {count: MAX_NICKNAME_LENGTH}),
   );
+
+export const MAX_BIO_LENGTH = 300;
+const MAX_YEAR_COUNT = 80;
+
+export const bioField = z
+  .string()
+  .trim()
+  .refine(
+    bio => countCharacters(bio) <= MAX_BIO_LENGTH,
+    t('common.tooLong', {count: MAX_BIO_LENGTH}),
+  );
+
+/** An empty field counts as 0. */
+export const yearCountField = z
+  .string()
+  .transform(text => text.normalize('NFKC').trim())
+  .refine(
+    text => /^\d*$/.test(text) && Number(text) <= MAX_YEAR_COUNT,
+    t('coaching.editProfile.yearsInvalid', {count: MAX_YEAR_COUNT}),
+  )
+  .transform(Number);
+
+/** Splits an eight-character learner code into two groups, for reading aloud. */
+export function formatLearnerCode(code: string): string {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}

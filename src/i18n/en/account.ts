@@ -24,7 +24,6 @@ export const account = {
   nickname: 'Nickname',
   nicknameHint: 'Coaches and students see this name.',
   nicknameRequired: 'Enter a nickname.',
-  nicknameTooLong: 'Use %{count} characters or fewer.',
   publicProfile: 'Public coach page',
   publicProfileDetail: 'Any golfer can find you and send you a swing.',
   finishSetup: 'Get started',

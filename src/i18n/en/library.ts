@@ -1,1 +1,51 @@
-export const library = {};
+export const library = {
+  title: 'Library',
+  categories: 'Category',
+  search: 'Search',
+  searchLabel: 'Video title',
+  searchPlaceholder: 'Takeaway, posture, putting…',
+  searchPromptTitle: 'Find a lesson',
+  searchPromptMessage: 'Search every category by title.',
+  noResultsTitle: 'Nothing found',
+  noResultsMessage: 'No video has “%{query}” in its title. Try another word.',
+  emptyTitle: 'No videos yet',
+  emptyMessage: 'Coaches haven’t published anything in %{category} yet.',
+  emptyAction: 'Browse Swing',
+  offlineNotice: 'You’re offline. Videos you’ve opened before still play.',
+  notDownloaded:
+    'This video isn’t on your phone yet. Open it once while you’re online.',
+  heroByline: '%{name} · %{duration}',
+  compare: 'Compare with my swing',
+  report: {
+    action: 'Report',
+    title: 'What’s wrong with this video?',
+    sent: 'Thank you. We’ll take a look.',
+    signInFirst: 'Sign in to report a video',
+    reasons: {
+      inappropriate: 'It’s inappropriate',
+      copyright: 'It’s someone else’s video',
+      privacy: 'It shows someone without their consent',
+      spam: 'It’s spam',
+      other: 'Something else',
+    },
+  },
+  publish: {
+    title: 'Publish',
+    editTitle: 'Published video',
+    videoTitle: 'Title',
+    category: 'Category',
+    notice:
+      'Anyone can watch it in the Library and on your page. Its location and your drawings are not included.',
+    publish: 'Publish to Library',
+    saveChanges: 'Save changes',
+    queued: 'It will be in the Library once it has uploaded',
+    withdraw: 'Withdraw from Library',
+    withdrawTitle: 'Withdraw this video?',
+    withdrawMessage:
+      'It leaves the Library and your page. It stays in My Videos.',
+    withdrawn: 'Withdrawn from the Library',
+    unavailableTitle: 'This video can’t be published',
+    unavailableMessage:
+      'Only a signed-in coach can publish, and only their own videos.',
+  },
+};

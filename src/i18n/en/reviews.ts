@@ -72,11 +72,9 @@ export const reviews = {
     noteFrom: '%{name} wrote: “%{note}”',
     comment: 'Comment',
     placeholder: 'What is working, and the one thing to change',
-    tooLong: 'Use %{count} characters or fewer.',
     required: 'Add a comment, a drawing or a voice walkthrough first.',
     hasWalkthrough: 'Walkthrough %{duration}',
     markReviewed: 'Mark reviewed',
-    keepEditing: 'Keep editing',
     finalNotice: 'Your draft is saved. Once it’s sent, it can’t be changed.',
   },
   walkthrough: {
@@ -132,7 +130,5 @@ export const reviews = {
       'You’re signed in as a coach. Swings that golfers send you are in Reviews.',
     discardTitle: 'Leave without sending?',
     discardMessage: 'Your note will be lost.',
-    discard: 'Leave',
-    keepEditing: 'Keep writing',
   },
 };

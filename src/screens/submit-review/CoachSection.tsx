@@ -1,13 +1,11 @@
 import {Avatar} from 'components/Avatar';
 import {CoachSearchSheet} from 'components/CoachSearchSheet';
 import {ListRow} from 'components/ListRow';
+import {RowListSkeleton} from 'components/RowListSkeleton';
 import {Section} from 'components/Section';
-import {Skeleton} from 'components/Skeleton';
 import {t} from 'i18n';
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
-import {View} from 'react-native';
-import {styles} from './styles';
 import type {CoachChoice} from './useCoachChoice';
 
 type Props = {choice: CoachChoice; isErrorVisible: boolean};
@@ -19,11 +17,7 @@ export function CoachSection({choice, isErrorVisible}: Props) {
     <Section
       title={t('reviews.submit.coach')}
       errorMessage={isMissing ? t('reviews.submit.coachRequired') : undefined}>
-      {choice.isLoading && (
-        <View style={styles.skeletonRow}>
-          <Skeleton height={36} />
-        </View>
-      )}
+      {choice.isLoading && <RowListSkeleton rowCount={1} />}
       {choice.coaches.map(coach => (
         <ListRow
           key={coach.id}

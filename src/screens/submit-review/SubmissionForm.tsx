@@ -26,8 +26,8 @@ export function SubmissionForm() {
       <ConfirmSheet
         title={t('reviews.submit.discardTitle')}
         message={t('reviews.submit.discardMessage')}
-        confirmLabel={t('reviews.submit.discard')}
-        cancelLabel={t('reviews.submit.keepEditing')}
+        confirmLabel={t('common.leave')}
+        cancelLabel={t('common.keepEditing')}
         {...viewModel.leaveConfirmation}
       />
     </>
@@ -83,7 +83,7 @@ export function SubmissionForm() {
         maxCharacterCount={MAX_NOTE_LENGTH}
         errorMessage={
           viewModel.isNoteTooLong
-            ? t('reviews.feedback.tooLong', {count: MAX_NOTE_LENGTH})
+            ? t('common.tooLong', {count: MAX_NOTE_LENGTH})
             : undefined
         }
         onChangeText={viewModel.setNote}

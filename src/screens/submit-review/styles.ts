@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {radius, screenMargin, spacing} from 'theme';
+import {radius} from 'theme';
 
 export const styles = StyleSheet.create({
   thumbnail: {width: 64, height: 64, borderRadius: radius.md},
-  skeletonRow: {paddingHorizontal: screenMargin, paddingVertical: spacing.sm},
 });

@@ -55,7 +55,7 @@ export function FeedbackSheet({isVisible, review, viewModel, onClose}: Props) {
         maxCharacterCount={MAX_COMMENT_LENGTH}
         errorMessage={
           isTooLong
-            ? t('reviews.feedback.tooLong', {count: MAX_COMMENT_LENGTH})
+            ? t('common.tooLong', {count: MAX_COMMENT_LENGTH})
             : undefined
         }
         onChangeText={viewModel.setComment}
@@ -86,7 +86,7 @@ export function FeedbackSheet({isVisible, review, viewModel, onClose}: Props) {
       />
       <Button
         variant="secondary"
-        label={t('reviews.feedback.keepEditing')}
+        label={t('common.keepEditing')}
         onPress={onClose}
       />
     </Sheet>

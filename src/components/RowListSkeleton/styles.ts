@@ -2,9 +2,12 @@ import {StyleSheet} from 'react-native';
 import {screenMargin, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  block: {
-    gap: spacing.sm,
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: screenMargin,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
+  texts: {flex: 1, gap: spacing.sm},
 });

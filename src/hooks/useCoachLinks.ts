@@ -1,0 +1,37 @@
+import {getPageItems} from 'data/api/api';
+import {
+  useListCoachLinksInfiniteQuery,
+  useUpdateCoachLinkMutation,
+  type CoachLink,
+} from 'data/api/coachLinksApi';
+import {useRequestFeedback} from './useRequestFeedback';
+import {useSheetTarget} from './useSheetTarget';
+
+/** The user's requested and active links, requests first, with the actions on them. */
+export function useCoachLinks() {
+  const requestedQuery = useListCoachLinksInfiniteQuery({state: 'requested'});
+  const query = useListCoachLinksInfiniteQuery({state: 'active'});
+  const [updateLink] = useUpdateCoachLinkMutation();
+  const {trackRequest} = useRequestFeedback();
+  const removal = useSheetTarget<CoachLink>();
+  const activeLinks = getPageItems(query.currentData);
+  // The two lists refresh separately, so an accepted link can be in both for a moment.
+  const requestedLinks = getPageItems(requestedQuery.currentData).filter(
+    link => !activeLinks.some(({id}) => id === link.id),
+  );
+
+  const changeState = ({id}: CoachLink, state: 'active' | 'removed') =>
+    trackRequest(updateLink({id, state}).unwrap());
+
+  return {
+    query: {
+      ...query,
+      refetch: () => Promise.all([query.refetch(), requestedQuery.refetch()]),
+    },
+    links: [...requestedLinks, ...activeLinks],
+    removal,
+    acceptLink: (link: CoachLink) => changeState(link, 'active'),
+    confirmRemoval: () =>
+      removal.target && changeState(removal.target, 'removed'),
+  };
+}

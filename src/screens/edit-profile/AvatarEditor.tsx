@@ -1,0 +1,71 @@
+import {Avatar} from 'components/Avatar';
+import {Button} from 'components/Button';
+import {PermissionSheet} from 'components/PermissionSheet';
+import {useAppDispatch} from 'data/hooks';
+import {removeAvatar, setAvatar} from 'data/session/profileThunks';
+import type {User} from 'data/session/sessionSlice';
+import {usePermission} from 'hooks/usePermission';
+import {useRequestFeedback} from 'hooks/useRequestFeedback';
+import {t} from 'i18n';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useServices} from 'services/ServicesContext';
+import {styles} from './styles';
+
+const avatarSidePx = 512;
+
+export function AvatarEditor({user}: {user: User}) {
+  const dispatch = useAppDispatch();
+  const {fileStore, photoLibrary} = useServices();
+  const {requestPermission} = usePermission('photoLibrary');
+  const {isPending, trackRequest} = useRequestFeedback();
+  const [isDenialVisible, setIsDenialVisible] = useState(false);
+
+  const changeAvatar = async () => {
+    if (!(await requestPermission())) {
+      setIsDenialVisible(true);
+      return;
+    }
+    const image = await photoLibrary.pickImage(avatarSidePx);
+    if (image) {
+      await dispatch(setAvatar(image.path)).finally(() =>
+        fileStore.remove(image.path),
+      );
+    }
+  };
+
+  return (
+    <View style={styles.avatarEditor}>
+      <Avatar size="large" nickname={user.nickname} imageUrl={user.avatarUrl} />
+      <View style={styles.avatarActions}>
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={ImagePlus}
+          label={t(
+            user.avatarUrl
+              ? 'coaching.editProfile.changePhoto'
+              : 'coaching.editProfile.addPhoto',
+          )}
+          isLoading={isPending}
+          onPress={() => trackRequest(changeAvatar())}
+        />
+        {user.avatarUrl ? (
+          <Button
+            variant="text"
+            size="compact"
+            label={t('coaching.editProfile.removePhoto')}
+            isDisabled={isPending}
+            onPress={() => trackRequest(dispatch(removeAvatar()))}
+          />
+        ) : null}
+      </View>
+      <PermissionSheet
+        name="photoLibrary"
+        isVisible={isDenialVisible}
+        onClose={() => setIsDenialVisible(false)}
+      />
+    </View>
+  );
+}

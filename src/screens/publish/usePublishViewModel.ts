@@ -1,0 +1,46 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {showToast} from 'components/Toast';
+import {useAppDispatch} from 'data/hooks';
+import type {Video} from 'data/videos/videosSlice';
+import {publishVideo, withdrawVideo} from 'data/videos/videoThunks';
+import {VIDEO_CATEGORIES} from 'features/video/videoCategories';
+import {titleField} from 'features/video/videoTitle';
+import {t} from 'i18n';
+import {useStackNavigation} from 'navigation/hooks';
+import {useForm} from 'react-hook-form';
+import {z} from 'zod';
+
+/** Pro Swings holds only the licensed videos that an operator imports. */
+export const PUBLISHABLE_CATEGORIES = VIDEO_CATEGORIES.filter(
+  category => category !== 'proSwings',
+);
+
+const resolver = zodResolver(
+  z.object({title: titleField, category: z.enum(PUBLISHABLE_CATEGORIES)}),
+);
+
+export function usePublishViewModel(video: Video) {
+  const dispatch = useAppDispatch();
+  const navigation = useStackNavigation();
+  const {control, handleSubmit} = useForm({
+    resolver,
+    defaultValues: {
+      title: video.title,
+      category: video.category === 'proSwings' ? 'swing' : video.category,
+    },
+  });
+
+  return {
+    control,
+    publish: handleSubmit(values => {
+      dispatch(publishVideo(video.id, values));
+      showToast('success', t('library.publish.queued'));
+      navigation.goBack();
+    }),
+    withdraw() {
+      dispatch(withdrawVideo(video.id));
+      showToast('success', t('library.publish.withdrawn'));
+      navigation.goBack();
+    },
+  };
+}
