@@ -53,7 +53,7 @@ test('joining a connected camera', async ({phone, wifiCamera}) => {
   await captureState(phone, 'capture-camera-disconnected', fullScreen);
 
   await pressButton(phone, 'Find a camera');
-  await expect(phone.getByText('Z CAM E2')).toBeVisible();
+  await expect(phone.getByRole('button', {name: /Z CAM E2/})).toBeVisible();
   await captureState(phone, 'connected-camera-scan');
 
   wifiCamera.device.faults.isOwnedByAnotherClient = true;

@@ -1,5 +1,7 @@
 import axios from 'axios';
 
+export const DEFAULT_FAKE_CAMERA_PORT = 8090;
+
 export type FakeCameraRemote = {
   rollBallIn(): Promise<void>;
   hitBall(): Promise<void>;

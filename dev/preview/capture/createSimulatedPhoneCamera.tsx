@@ -1,3 +1,5 @@
+import {fitPicture} from 'features/viewport/projection';
+import {useLayoutSize} from 'hooks/useLayoutSize';
 import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createImageBallDetector} from 'services/jpeg-decoder/createImageBallDetector';
@@ -10,6 +12,15 @@ import {
 import type {StoredSetting} from '../storedSetting';
 import type {SimulatedSensor} from './createSimulatedSensor';
 
+const styles = StyleSheet.create({
+  view: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
+
 export function createSimulatedPhoneCamera(
   sensor: SimulatedSensor,
   isLimitedTo30Fps: StoredSetting<boolean>,
@@ -17,6 +28,7 @@ export function createSimulatedPhoneCamera(
   return function SimulatedPhoneCamera(props: PhoneCameraProps) {
     const {fps, isActive, ballRegion, onBallReport, onSessionChange} = props;
     const [image, setImage] = useState<DecodedImage>();
+    const [viewSize, onLayout] = useLayoutSize();
     const frameTimeMs = useRef(0);
 
     const detectBall = useMemo(
@@ -65,6 +77,16 @@ export function createSimulatedPhoneCamera(
       return () => onSessionChange(null);
     }, [fps, height, isActive, onSessionChange, width]);
 
-    return <View style={StyleSheet.absoluteFill}>{image?.render()}</View>;
+    const shownSize =
+      image && viewSize && props.resizeMode === 'contain'
+        ? fitPicture(image.size, viewSize, false)
+        : viewSize;
+    return (
+      <View onLayout={onLayout} style={styles.view}>
+        <View style={{width: shownSize?.width, height: shownSize?.height}}>
+          {image?.render()}
+        </View>
+      </View>
+    );
   };
 }

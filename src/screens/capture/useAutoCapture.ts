@@ -1,3 +1,4 @@
+import {toBallEvent} from 'features/auto-capture/ballEvent';
 import {NO_BALL, type BallReport} from 'features/auto-capture/ballReport';
 import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {CaptureSource, Recorder} from 'services/recording/Recorder';
@@ -63,12 +64,8 @@ export function useAutoCapture(options: Options) {
   const handleBallReport = useCallback(
     (report: BallReport) => {
       lastReport.current = report;
-      const {departureDelayMs} = report;
-      const impactAtMs =
-        departureDelayMs === null ? null : Date.now() - departureDelayMs;
-      running.forEach(autoCapture =>
-        autoCapture.handleBallEvent({...report, impactAtMs}),
-      );
+      const event = toBallEvent(report, Date.now());
+      running.forEach(autoCapture => autoCapture.handleBallEvent(event));
     },
     [running],
   );

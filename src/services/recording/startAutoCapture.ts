@@ -1,3 +1,4 @@
+import type {BallEvent} from 'features/auto-capture/ballEvent';
 import {NO_BALL} from 'features/auto-capture/ballReport';
 import {
   isCoolingDown,
@@ -23,13 +24,6 @@ export type Shot = {
   impactMs: number;
   /** The same instant on the phone's clock. */
   impactAtMs: number;
-};
-
-export type BallEvent = {
-  isBallPresent: boolean;
-  isRegionStill: boolean;
-  /** When the ball left, on the phone's clock. Set only for a departure. */
-  impactAtMs: number | null;
 };
 
 type Options = {

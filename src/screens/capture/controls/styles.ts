@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, screenMargin, spacing} from 'theme';
+import {colors, radius, spacing} from 'theme';
 
 export const TOP_BAR_HEIGHT = 56;
 export const SHUTTER_BAR_SIZE = 100;
@@ -18,10 +18,10 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingHorizontal: screenMargin - spacing.xs,
+    paddingHorizontal: spacing.sm,
     pointerEvents: 'box-none',
   },
-  modes: {flexShrink: 1},
+  modes: {flex: 1, maxWidth: 240},
   pill: {
     minHeight: 34,
     flexDirection: 'row',

@@ -6,7 +6,7 @@ const centered = {alignItems: 'center', justifyContent: 'center'} as const;
 export const styles = StyleSheet.create({
   pane: {flex: 1},
   centeredPane: {flex: 1, overflow: 'hidden', ...centered},
-  paneLabel: {position: 'absolute', top: spacing.sm, left: spacing.sm},
+  paneLabel: {position: 'absolute', top: spacing.sm, right: spacing.sm},
   picturePlaceholder: {
     flex: 1,
     paddingHorizontal: 64,

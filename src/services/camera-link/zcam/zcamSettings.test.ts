@@ -38,6 +38,8 @@ it('follows options that depend on another setting', async () => {
 });
 
 it('falls back to a range key and lists evenly spaced values', async () => {
+  delete camera.device.settings.values.ev_choice;
+
   const setting = await readSetting('exposure');
 
   expect(setting?.options.join(' ')).toBe(
