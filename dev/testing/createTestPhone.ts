@@ -79,6 +79,7 @@ function createCopyingEditor(fileStore: FileStore): VideoEditor {
 export async function createTestPhone(
   server: TestServer,
   overrides: Partial<Services> = {},
+  initialNetworkMode: NetworkMode = 'online',
 ): Promise<TestPhone> {
   const events = new EventEmitter();
   const subscribeTo =
@@ -86,7 +87,7 @@ export async function createTestPhone(
       events.on(name, listener);
       return () => void events.off(name, listener);
     };
-  let networkMode: NetworkMode = 'online';
+  let networkMode = initialNetworkMode;
   let interceptor = passRequest;
   const requests: InternalAxiosRequestConfig[] = [];
   const reportedErrors: unknown[] = [];
@@ -156,7 +157,8 @@ export async function createTestPhone(
   }
 
   let app = await launch();
-  const dispatch: AppDispatch = (action: never) => app.store.dispatch(action);
+  const dispatch = ((action: never) =>
+    app.store.dispatch(action)) as AppDispatch;
 
   return {
     dispatch,

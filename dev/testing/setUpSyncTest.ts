@@ -4,6 +4,7 @@ import {
   createFakeApiServer,
   type FakeApiServer,
 } from '../fakes/api-server/createFakeApiServer';
+import type {NetworkMode} from '../fakes/simulatedNetwork';
 import {createTestPhone, type TestPhone} from './createTestPhone';
 import {COACH, LEARNER} from './sampleRecords';
 
@@ -15,7 +16,10 @@ export type SignedInPhone = TestPhone & {user: User};
 
 export type SyncTest = {
   readonly server: FakeApiServer;
-  openPhone(overrides?: Partial<Services>): Promise<TestPhone>;
+  openPhone(
+    overrides?: Partial<Services>,
+    networkMode?: NetworkMode,
+  ): Promise<TestPhone>;
   /** Each call opens another phone of the same learner. */
   openLearnerPhone(overrides?: Partial<Services>): Promise<SignedInPhone>;
   openCoachPhone(): Promise<SignedInPhone>;
@@ -55,7 +59,7 @@ export function setUpSyncTest(): SyncTest {
     get server() {
       return server;
     },
-    openPhone: overrides => createTestPhone(server, overrides),
+    openPhone: (...options) => createTestPhone(server, ...options),
     openLearnerPhone: overrides =>
       openSignedIn(LEARNER_EMAIL, LEARNER, overrides),
     openCoachPhone: () => openSignedIn(COACH_EMAIL, COACH),
