@@ -1,5 +1,6 @@
 import {registerCaptureListeners} from 'data/capture/recoverRecordings';
 import {registerMediaListeners} from 'data/media/mediaListeners';
+import {registerMonitorListeners} from 'data/monitor/monitorListeners';
 import {registerReviewAudioListeners} from 'data/reviews/reviewAudio';
 import {registerDraftListeners} from 'data/reviews/reviewDraftThunks';
 import type {AppStartListening} from './types';
@@ -9,5 +10,6 @@ export const LISTENER_REGISTRARS: ((start: AppStartListening) => void)[] = [
   registerCaptureListeners,
   registerDraftListeners,
   registerMediaListeners,
+  registerMonitorListeners,
   registerReviewAudioListeners,
 ];

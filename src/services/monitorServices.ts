@@ -1,0 +1,3 @@
+import type {MonitorLink} from './monitor-link/MonitorLink';
+
+export type MonitorServices = {monitorLink: MonitorLink};
