@@ -14,7 +14,7 @@ export function ZoomLayer({zoom, stageSize, children}: Props) {
     transform: getZoomTransform(zoom.get(), stageSize),
   }));
   return (
-    <Animated.View style={[styles.fill, styles.passThrough, zoomStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.fill, zoomStyle]}>
       {children}
     </Animated.View>
   );

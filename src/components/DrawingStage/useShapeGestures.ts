@@ -128,11 +128,16 @@ export function useShapeGestures({
   const tapGesture = useTapGesture({
     enabled: !editor.isReadOnly,
     maxDistance: MIN_DRAG_DISTANCE * 2,
+    simultaneousWith: zoom.doubleTapGesture,
     onActivate: ({x, y}) => {
       scheduleOnRN(selectShapeAt, {x, y});
     },
   });
 
-  const gesture = useCompetingGestures(panGesture, tapGesture);
+  const gesture = useCompetingGestures(
+    panGesture,
+    tapGesture,
+    zoom.doubleTapGesture,
+  );
   return {gesture, activeDrag, draftShape};
 }

@@ -10,11 +10,17 @@ import {
   type Zoom,
 } from 'features/viewport/zoom';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {usePanGesture, usePinchGesture} from 'react-native-gesture-handler';
+import {
+  usePanGesture,
+  usePinchGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
 const MIN_FREE_SCALE = 0.4;
+const DOUBLE_TAP_SCALE = 2;
+const MAX_DOUBLE_TAP_DISTANCE = 24;
 
 type Options = {
   fitted: Projection;
@@ -92,6 +98,19 @@ export function useStageZoom({
     onDeactivate: settleZoom,
   });
 
+  const doubleTapGesture = useTapGesture({
+    enabled: isZoomEnabled,
+    numberOfTaps: 2,
+    maxDistance: MAX_DOUBLE_TAP_DISTANCE,
+    onActivate: ({x, y}) => {
+      const zoom = liveZoom.get();
+      setLiveZoom(
+        isZoomed(zoom) ? NO_ZOOM : scaleZoom(zoom, DOUBLE_TAP_SCALE, {x, y}),
+      );
+      settleZoom();
+    },
+  });
+
   // The offsets are in points, so they are wrong for a stage of another size.
   const onLayoutChange = useEffectEvent(resetZoom);
   useEffect(() => onLayoutChange(), [stageSize, isFreelyMovable]);
@@ -101,6 +120,7 @@ export function useStageZoom({
     settledZoom,
     pinchGesture,
     twoFingerPanGesture,
+    doubleTapGesture,
     panPicture,
     settleZoom,
     resetZoom,

@@ -36,18 +36,21 @@ export function SpeedRow({player, onChoose}: RowProps) {
         aria-label={t('analyser.playback.speeds')}
         style={styles.speeds}>
         {PLAYBACK_RATES.map(rate => (
-          <Chip
+          <View
             key={rate}
-            isStretched
-            role="radio"
-            variant="tinted"
-            label={formatRate(rate)}
-            isSelected={rate === currentRate}
-            onPress={() => {
-              player.setRate(rate);
-              onChoose();
-            }}
-          />
+            style={[styles.speed, {flexGrow: formatRate(rate).length + 3}]}>
+            <Chip
+              isStretched
+              role="radio"
+              variant="tinted"
+              label={formatRate(rate)}
+              isSelected={rate === currentRate}
+              onPress={() => {
+                player.setRate(rate);
+                onChoose();
+              }}
+            />
+          </View>
         ))}
       </View>
       <IconButton

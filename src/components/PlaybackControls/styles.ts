@@ -42,8 +42,9 @@ export const styles = StyleSheet.create({
     position: 'absolute',
     top: 3,
     bottom: 3,
-    alignSelf: 'center',
+    left: '50%',
     width: 4,
+    marginLeft: -2,
     borderRadius: 2,
     backgroundColor: colors.trace,
   },
@@ -55,6 +56,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   speeds: {flex: 1, flexDirection: 'row', gap: spacing.xs},
+  speed: {flexDirection: 'row', flexBasis: 0},
   transport: {
     flexDirection: 'row',
     alignItems: 'center',

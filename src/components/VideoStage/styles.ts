@@ -13,7 +13,12 @@ export const styles = StyleSheet.create({
   fill,
   still: {...fill, width: '100%', height: '100%'},
   mirrored: {transform: [{scaleX: -1}]},
-  backdrop: {...fill, opacity: 0.6, pointerEvents: 'none'},
+  backdrop: {
+    ...fill,
+    opacity: 0.6,
+    transform: [{scale: 1.25}],
+    pointerEvents: 'none',
+  },
   // An unmounted surface would stop the playback clock that the stills follow.
   collapsedSurface: {
     position: 'absolute',

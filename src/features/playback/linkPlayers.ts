@@ -3,6 +3,7 @@ import {
   getFrameCount,
   getTimestampMs,
 } from 'features/timeline/frameTable';
+import {calculateFollowerRate} from './followerRate';
 import {getFramePosition, pauseAtFrame} from './framePosition';
 import type {Player} from './types';
 
@@ -11,23 +12,6 @@ import type {Player} from './types';
  * follower's rate. It must exceed the duration of a seek, which itself adds drift.
  */
 const MAX_DRIFT_MS = 2000;
-/** The rate correction aims to remove the drift within this wall-clock time. */
-const CORRECTION_WINDOW_MS = 300;
-const MAX_RATE_CORRECTION = 0.5;
-/** Corrections are multiples of this, so that jitter does not change the rate on every report. */
-const RATE_CORRECTION_STEP = 0.05;
-
-function calculateFollowerRate(leaderRate: number, driftMs: number): number {
-  const correction = Math.max(
-    -MAX_RATE_CORRECTION,
-    Math.min(
-      MAX_RATE_CORRECTION,
-      driftMs / (CORRECTION_WINDOW_MS * leaderRate),
-    ),
-  );
-  const stepCount = Math.round(correction / RATE_CORRECTION_STEP);
-  return leaderRate * (1 - stepCount * RATE_CORRECTION_STEP);
-}
 
 /** The time in `second` minus the time in `first`, at their current frames. */
 export function measureOffsetMs(first: Player, second: Player): number {
