@@ -59,6 +59,10 @@ export const videoAnalysisSchema = z.object({
   version: z.literal(1),
   /** Null when the video has no swing. */
   keyPositions: keyPositionsSchema.nullable(),
+  /** The golfer's centre and rough height, as a fraction of the picture's. */
+  golfer: z
+    .object({center: pointSchema, height: z.number().positive()})
+    .nullable(),
   /** Null when no ball leaves. */
   ball: ballSchema.nullable(),
   traces: z.object({
@@ -80,6 +84,7 @@ export type VideoAnalysis = z.infer<typeof videoAnalysisSchema>;
 export const EMPTY_ANALYSIS: VideoAnalysis = {
   version: 1,
   keyPositions: null,
+  golfer: null,
   ball: null,
   traces: {clubHead: null, hands: null},
 };

@@ -1,0 +1,136 @@
+'worklet';
+
+import {getAreaMean} from './areaSums';
+import type {Background} from './background';
+import {ACTIVITY_SIDE_PX, type Body} from './body';
+import type {Motion} from './motion';
+import {findPeaks, measureBlob, type Peak} from './peaks';
+import {measureRidges, type Ridges} from './ridges';
+import {sampleLuma} from './sampleLuma';
+import {findShaft, measureRay, projectOnShaft} from './shaft';
+import type {ClubCandidate, Shaft} from './types';
+import type {ClubFeatures} from './weights';
+
+type Scene = {
+  motion: Motion;
+  ridges: Ridges;
+  background: Background;
+  body: Body;
+};
+type Detection = Peak & {
+  shaft: Shaft;
+  reliability: number;
+  blob: number;
+  radius: number;
+};
+
+const RELIABLE_SUPPORT_PX = 15;
+const MAX_SUPPORT_PX = 50;
+/** Distances from the body's centre between which a club head usually is. */
+const NEAR_RADIUS_PX = 50;
+const FAR_RADIUS_PX = 145;
+const ON_SHAFT_DISTANCE_PX = 4;
+const LUMA_SCALE = 60;
+
+function detectClub({motion, ridges, body}: Scene, peak: Peak): Detection {
+  const shaft = findShaft(motion, ridges, peak, body.center);
+  return {
+    ...peak,
+    shaft,
+    reliability: Math.min(shaft.support / RELIABLE_SUPPORT_PX, 1),
+    blob: measureBlob(motion, peak, 2).mean,
+    radius: Math.hypot(peak.x - body.center.x, peak.y - body.center.y),
+  };
+}
+
+/** How convincingly a detection further out has its shaft through this one. */
+function measureCoverage(
+  detection: Detection,
+  detections: Detection[],
+): number {
+  let coverage = 0;
+  for (const other of detections) {
+    if (other.radius > detection.radius) {
+      const {along, across} = projectOnShaft(other.shaft, detection);
+      if (
+        across < ON_SHAFT_DISTANCE_PX &&
+        along > ON_SHAFT_DISTANCE_PX &&
+        along < other.shaft.length + ON_SHAFT_DISTANCE_PX
+      ) {
+        coverage = Math.max(
+          coverage,
+          Math.min(3 * other.blob, 1) * other.reliability,
+        );
+      }
+    }
+  }
+  return coverage;
+}
+
+function measureFeatures(
+  scene: Scene,
+  detection: Detection,
+  detections: Detection[],
+): ClubFeatures {
+  const {motion, ridges, background, body} = scene;
+  const {x, y, shaft, reliability, radius} = detection;
+  const support = Math.min(shaft.support / MAX_SUPPORT_PX, 1);
+  const backwards = {x: -shaft.direction.x, y: -shaft.direction.y};
+  const continuation = measureRay(
+    motion.frame,
+    ridges,
+    shaft.origin,
+    backwards,
+    6,
+    16,
+  );
+  const brightness =
+    ((sampleLuma(motion.frame, x, y) - sampleLuma(background, x, y)) *
+      background.gain) /
+    LUMA_SCALE;
+  const inward = projectOnShaft(shaft, body.center).along / (radius + 1);
+  return {
+    bias: 1,
+    response: detection.response,
+    blob: detection.blob,
+    fastBlob: getAreaMean(motion.fast, x, y, 4),
+    movingSurround: 3 * getAreaMean(motion.moving, x, y, 22),
+    foregroundSurround: 2 * getAreaMean(motion.foreground, x, y, 16),
+    localActivity: 4 * getAreaMean(body.activity, x, y, 4),
+    activity:
+      getAreaMean(body.activity, x, y, ACTIVITY_SIDE_PX) / body.peakActivity,
+    support,
+    continuation,
+    supportedContinuation: support * continuation,
+    inwardShaft: reliability * inward,
+    coverage: measureCoverage(detection, detections),
+    nearness: Math.max(1 - radius / NEAR_RADIUS_PX, 0),
+    farness: Math.max(radius - FAR_RADIUS_PX, 0) / 20,
+    ballLikeness: (1 - reliability) * Math.min(Math.max(brightness, 0), 1),
+    radius: Math.min(radius / 100, 1.2),
+  };
+}
+
+export function findClubCandidates(
+  motion: Motion,
+  background: Background,
+  body: Body,
+): ClubCandidate[] {
+  const scene = {
+    motion,
+    ridges: measureRidges(motion, background),
+    background,
+    body,
+  };
+  const detections = findPeaks(motion, body).map(peak =>
+    detectClub(scene, peak),
+  );
+  return detections.map(detection => ({
+    x: detection.x,
+    y: detection.y,
+    shaft: detection.shaft,
+    reliability: detection.reliability,
+    luma: sampleLuma(motion.frame, detection.x, detection.y) * background.gain,
+    features: measureFeatures(scene, detection, detections),
+  }));
+}

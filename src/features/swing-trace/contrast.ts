@@ -1,0 +1,17 @@
+'worklet';
+
+import type {LumaFrame} from 'features/luma/types';
+
+const TYPICAL_LUMA_RANGE = 170;
+const MAX_GAIN = 3;
+const OUTLIER_SHARE = 0.02;
+const SAMPLE_STEP = 17;
+
+/** The factor that gives a dark or hazy video the contrast of a typical one. */
+export function measureGain({pixels}: LumaFrame): number {
+  const samples = pixels.filter((_, index) => index % SAMPLE_STEP === 0).sort();
+  const outlierCount = Math.floor(samples.length * OUTLIER_SHARE);
+  const range =
+    samples[samples.length - 1 - outlierCount] - samples[outlierCount];
+  return Math.min(Math.max(TYPICAL_LUMA_RANGE / range, 1), MAX_GAIN);
+}
