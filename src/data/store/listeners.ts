@@ -1,3 +1,4 @@
+import {registerAnalysisListeners} from 'data/analysis/analysisThunks';
 import {registerCaptureListeners} from 'data/capture/recoverRecordings';
 import {registerMediaListeners} from 'data/media/mediaListeners';
 import {registerMonitorListeners} from 'data/monitor/monitorListeners';
@@ -7,6 +8,7 @@ import type {AppStartListening} from './types';
 
 /** Each function registers the action listeners of one area. */
 export const LISTENER_REGISTRARS: ((start: AppStartListening) => void)[] = [
+  registerAnalysisListeners,
   registerCaptureListeners,
   registerDraftListeners,
   registerMediaListeners,
