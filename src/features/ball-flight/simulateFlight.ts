@@ -5,8 +5,9 @@ import {
   type Vector,
 } from './aerodynamics';
 
-/** Within 0.05 m of a 0.01 s step, at a fifth of the cost. */
-const STEP_S = 0.05;
+const STEP_S = 0.01;
+/** The path keeps one point for each 0.1 s. */
+const STEPS_PER_PATH_POINT = 10;
 const MAX_STEP_COUNT = 30 / STEP_S;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const RADIANS_PER_SECOND_PER_RPM = Math.PI / 30;
@@ -127,6 +128,9 @@ export function simulateFlight(launch: Launch, airDensity: number): Flight {
     lateralOffsetM:
       landing.x * Math.sin(direction) - landing.y * Math.cos(direction),
     durationS: (path.length - 1 + lastStepFraction) * STEP_S,
-    path: [...path, {distanceM: carryM, heightM: 0}],
+    path: [
+      ...path.filter((_, index) => index % STEPS_PER_PATH_POINT === 0),
+      {distanceM: carryM, heightM: 0},
+    ],
   };
 }

@@ -46,7 +46,7 @@ function formatAltitude(altitudeM: number, unit: Unit): string {
   const roundAltitude = Math.round(altitude / 10) * 10;
   const isEquivalent =
     Math.round(convertToSi(roundAltitude, unit)) === altitudeM;
-  return String(isEquivalent ? roundAltitude : Math.round(altitude));
+  return String(isEquivalent ? roundAltitude : Math.trunc(altitude));
 }
 
 export function toFormValues(
