@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 
+import {reportUnexpectedError} from 'data/media/reportUnexpectedError';
 import {createMutex} from 'features/async/createMutex';
 import type {VideoFile} from 'features/media/videoFile';
 import {createTemporaryPath} from 'services/file-store/paths';
@@ -36,7 +37,7 @@ export function useFrameStill(
         });
         setStill({uri: fileStore.getUri(path), frameIndex, path, video});
       }
-    }).catch(error => crashReporter.reportError(error));
+    }).catch(error => reportUnexpectedError(crashReporter, error));
     return () => {
       isNewest = false;
     };

@@ -2,7 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 
 import type {TaskSheetProps} from 'components/TaskSheet';
 import {showToast} from 'components/Toast';
-import {getMediaErrorCode, isCancellation} from 'features/media/mediaError';
+import {reportUnexpectedError} from 'data/media/reportUnexpectedError';
+import {isCancellation} from 'features/media/mediaError';
 import type {TaskOptions} from 'features/media/taskOptions';
 import {describeMediaError} from 'i18n/describeMediaError';
 import {useServices} from 'services/ServicesContext';
@@ -26,9 +27,7 @@ export function useMediaTask() {
     if (!isCancellation(error)) {
       showToast('error', describeMediaError(error));
     }
-    if (getMediaErrorCode(error) === 'processingFailed') {
-      crashReporter.reportError(error);
-    }
+    reportUnexpectedError(crashReporter, error);
   }
 
   /**

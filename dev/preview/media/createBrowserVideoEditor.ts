@@ -1,5 +1,6 @@
 import {Conversion} from 'mediabunny';
 
+import {getEndTimeMs} from 'features/media/containerTime';
 import {throwIfAborted} from 'features/media/mediaError';
 import {
   fitLongSide,
@@ -64,6 +65,7 @@ export function createBrowserVideoEditor(
         output,
         tracks: 'primary',
         tags: {},
+        trim: {end: getEndTimeMs(request.video) / 1000},
         copy: {mode: 'forced', boundaryPolicy: 'expand'},
       });
       await conversion.execute();

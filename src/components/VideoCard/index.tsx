@@ -82,6 +82,7 @@ export function VideoCard({
         <View style={styles.more}>
           <IconButton
             variant="scrim"
+            size="small"
             icon={Ellipsis}
             label={t('media.videoOptions', {title})}
             onPress={onMorePress}

@@ -7,5 +7,5 @@ export const styles = StyleSheet.create({
   body: {gap: spacing.sm},
   dimmed: {opacity: 0.35},
   badge: {marginTop: spacing.xs, alignItems: 'flex-start'},
-  more: {position: 'absolute', top: spacing.xs, right: spacing.xs},
+  more: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 });

@@ -1,8 +1,9 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {styles} from './styles';
+import {useColumnCount} from './useColumnCount';
 
 type Props<Item> = Pick<
   FlashListProps<Item>,
@@ -15,24 +16,19 @@ type Props<Item> = Pick<
 > & {
   items: readonly Item[];
   renderCard: (item: Item) => ReactElement;
-  /** On a phone. A tablet shows one more. */
-  columnCount?: number;
 };
-
-const TABLET_MIN_WIDTH = 600;
 
 /** A virtualised grid of cards, with the screen margin at each side. */
 export function VideoGrid<Item extends {id: string}>({
   items,
   renderCard,
-  columnCount = 2,
   ...listProps
 }: Props<Item>) {
-  const isTablet = useWindowDimensions().width >= TABLET_MIN_WIDTH;
+  const columnCount = useColumnCount(2);
   return (
     <FlashList
       data={items}
-      numColumns={columnCount + (isTablet ? 1 : 0)}
+      numColumns={columnCount}
       keyExtractor={item => item.id}
       renderItem={({item}) => (
         <View style={styles.cell}>{renderCard(item)}</View>

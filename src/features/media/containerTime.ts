@@ -30,3 +30,7 @@ export function getTimeBeforeFrameMs(
 export function getFrameStartMs(video: VideoFile, frameIndex: number): number {
   return video.startOffsetMs + getTimestampMs(video.frameTable, frameIndex);
 }
+
+export function getEndTimeMs(video: VideoFile): number {
+  return video.startOffsetMs + video.frameTable.durationMs;
+}

@@ -37,17 +37,13 @@ function calculateTypicalIntervalMs(timestampsMs: number[]): number {
   return totalMs / typicalIntervalsMs.length || SINGLE_FRAME_INTERVAL_MS;
 }
 
-/**
- * `packets` are in decode order. Those before 0 or from `editEndMs` on are
- * hidden by the edit list. Returns undefined if no packet is visible.
- */
+/** `packets` are in decode order. Returns undefined if there are none. */
 export function buildTimeline(
   packets: readonly PacketTiming[],
-  editEndMs = Infinity,
 ): Timeline | undefined {
-  const frames = packets
-    .filter(({timestampMs}) => timestampMs >= 0 && timestampMs < editEndMs)
-    .sort((first, second) => first.timestampMs - second.timestampMs);
+  const frames = [...packets].sort(
+    (first, second) => first.timestampMs - second.timestampMs,
+  );
   if (frames.length === 0) {
     return undefined;
   }
@@ -68,7 +64,7 @@ export function buildTimeline(
   return {
     frameTable: {
       timestampsMs,
-      durationMs: Math.min(endMs, editEndMs) - startOffsetMs,
+      durationMs: endMs - startOffsetMs,
       keyframeIndexes,
     },
     startOffsetMs,

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 
+import {reportUnexpectedError} from 'data/media/reportUnexpectedError';
 import type {VideoFile} from 'features/media/videoFile';
 import {getFrameCount} from 'features/timeline/frameTable';
 import {createTemporaryPath} from 'services/file-store/paths';
@@ -34,11 +35,8 @@ export function useStripThumbnails(video: VideoFile): string[] {
         setUris(paths.slice(0, index + 1).map(fileStore.getUri));
       }
     }
-    const reportError = (error: unknown) => {
-      if (!signal.aborted) {
-        crashReporter.reportError(error);
-      }
-    };
+    const reportError = (error: unknown) =>
+      reportUnexpectedError(crashReporter, error);
     const creation = createThumbnails().catch(reportError);
 
     return () => {

@@ -29,7 +29,10 @@ export type VideoEditor = {
   clip(request: EditRequest & {range: FrameRange}): Promise<void>;
   /** H.264 with the shorter side at most 1080 px. */
   createReviewRendition(request: EditRequest): Promise<void>;
-  /** Copies the picture and the sound without re-encoding. */
+  /**
+   * Copies the picture without re-encoding. If an edit list hides the end, up to
+   * three more frames remain, because visible frames are predicted from them.
+   */
   copyWithoutMetadata(request: EditRequest): Promise<void>;
   /** `overlays` are in ascending order and do not overlap. */
   renderOverlays(

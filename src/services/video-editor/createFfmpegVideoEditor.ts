@@ -12,6 +12,7 @@ import {
 } from 'features/timeline/frameTable';
 import type {VideoEncoder} from 'services/ffmpeg/Ffmpeg';
 import {type FfmpegContext, runFfmpeg} from 'services/ffmpeg/runFfmpeg';
+import {createTemporaryPath} from 'services/file-store/paths';
 import {withTemporaryPath} from 'services/file-store/withTemporaryPath';
 
 import {
@@ -20,7 +21,7 @@ import {
   buildStillArguments,
   type PictureEdit,
 } from './editArguments';
-import {buildEnableExpression, buildOverlayScript} from './overlayTimeline';
+import {buildOverlayScript, TRANSPARENT_PNG_BASE64} from './overlayTimeline';
 import type {EditRequest, StillRequest, VideoEditor} from './VideoEditor';
 
 /** `encoders` are tried in order, because some phones' hardware encoders fail to start. */
@@ -71,36 +72,36 @@ export function createFfmpegVideoEditor(
     const edit = createEdit(video, {
       range: {startFrameIndex: frameIndex, endFrameIndex: frameIndex},
       size: fitLongSide(video.size, maxSidePx),
-      overlay: overlayPath
-        ? {
-            inputArguments: ['-i', getAbsolutePath(overlayPath)],
-            enableExpression: '1',
-          }
+      overlayInput: overlayPath
+        ? ['-i', getAbsolutePath(overlayPath)]
         : undefined,
     });
     return writeOutput(request, 1, path => buildStillArguments(edit, path));
   }
 
-  const renderOverlays: VideoEditor['renderOverlays'] = request => {
+  const renderOverlays: VideoEditor['renderOverlays'] = async request => {
     const {overlays, video} = request;
-    if (overlays.length === 0) {
-      return encode(request, {});
-    }
-    return withTemporaryPath(fileStore, 'ffconcat', async scriptPath => {
-      await fileStore.writeText(
-        scriptPath,
-        buildOverlayScript(video.frameTable, overlays, getAbsolutePath),
-      );
+    const blankPath = createTemporaryPath('png');
+    const scriptPath = createTemporaryPath('ffconcat');
+    const script = buildOverlayScript(
+      video.frameTable,
+      overlays,
+      blankPath,
+      getAbsolutePath,
+    );
+    try {
+      await fileStore.writeBase64(blankPath, TRANSPARENT_PNG_BASE64);
+      await fileStore.writeText(scriptPath, script);
       await encode(request, {
-        overlay: {
-          inputArguments: [
-            ...['-f', 'concat', '-safe', '0'],
-            ...['-i', getAbsolutePath(scriptPath)],
-          ],
-          enableExpression: buildEnableExpression(video.frameTable, overlays),
-        },
+        overlayInput: [
+          // The images differ in size, and rebuilding the graph would drop frames.
+          ...['-reinit_filter', '0', '-f', 'concat', '-safe', '0'],
+          ...['-i', getAbsolutePath(scriptPath)],
+        ],
       });
-    });
+    } finally {
+      await Promise.all([blankPath, scriptPath].map(fileStore.remove));
+    }
   };
 
   return {

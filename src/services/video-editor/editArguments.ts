@@ -1,5 +1,5 @@
 import type {Size} from 'features/geometry/types';
-import {getFrameStartMs} from 'features/media/containerTime';
+import {getEndTimeMs, getFrameStartMs} from 'features/media/containerTime';
 import {
   calculateBitrate,
   fitLongSide,
@@ -17,9 +17,6 @@ import {
   formatSeconds,
 } from 'services/ffmpeg/rangeArguments';
 
-/** A second input that is stretched over the picture while `enableExpression` holds. */
-export type OverlayInput = {inputArguments: string[]; enableExpression: string};
-
 export type PictureEdit = {
   video: VideoFile;
   /** Absolute. */
@@ -27,11 +24,12 @@ export type PictureEdit = {
   range: FrameRange;
   size: Size;
   isMirrored?: boolean;
-  overlay?: OverlayInput;
+  /** The arguments of a second input, which is stretched over the picture. */
+  overlayInput?: string[];
 };
 
-/** Divisible by every common frame rate, and accurate to 11 µs for the others. */
-const OUTPUT_TIMESCALE = 90_000;
+/** Divisible by every common frame rate, and within the MPEG-4 encoder's limit of 65,535. */
+const OUTPUT_TIMESCALE = 60_000;
 /** Short intervals keep stepping backwards fast. */
 const KEYFRAME_INTERVAL_FRAMES = 30;
 
@@ -51,16 +49,18 @@ const JPEG_OUTPUT = [
   ...[...WITHOUT_METADATA, '-f', 'image2', '-update', '1'],
 ];
 
-function buildInputs({video, inputPath, range, overlay}: PictureEdit) {
-  return [
-    ...buildRangeInput(video, inputPath, range),
-    ...(overlay?.inputArguments ?? []),
-  ];
+function buildInputs({
+  video,
+  inputPath,
+  range,
+  overlayInput = [],
+}: PictureEdit) {
+  return [...buildRangeInput(video, inputPath, range), ...overlayInput];
 }
 
 /** A filter graph whose last chain is left open for further filters. */
 function buildPictureGraph(edit: PictureEdit): string {
-  const {video, range, size, isMirrored, overlay} = edit;
+  const {video, range, size, isMirrored, overlayInput} = edit;
   const scale = `scale=${size.width}:${size.height}`;
   const picture = [
     buildTrimFilter(video, range),
@@ -69,9 +69,8 @@ function buildPictureGraph(edit: PictureEdit): string {
     'setsar=1',
     ...(isMirrored ? ['hflip'] : []),
   ].join(',');
-  return overlay
-    ? `[0:v:0]${picture}[picture];[1:v]${scale}[drawing];` +
-        `[picture][drawing]overlay=enable='${overlay.enableExpression}'`
+  return overlayInput
+    ? `[0:v:0]${picture}[picture];[1:v]${scale}[drawing];[picture][drawing]overlay`
     : `[0:v:0]${picture}`;
 }
 
@@ -153,7 +152,9 @@ export function buildCopyArguments(
   outputPath: string,
 ): string[] {
   return [
-    ...['-i', inputPath, '-map', '0:v:0', '-c:v', 'copy'],
+    ...['-copyts', '-i', inputPath, '-map', '0:v:0', '-c:v', 'copy'],
+    // Leaves out what an edit list hides after the end.
+    ...['-t', formatSeconds(getEndTimeMs(video))],
     // Apple's players refuse HEVC under FFmpeg's default tag, hev1.
     ...(video.codec === 'hevc' ? ['-tag:v', 'hvc1'] : []),
     ...(video.hasAudio ? ['-map', '0:a:0', ...AAC_AUDIO] : []),

@@ -1,6 +1,6 @@
 import {
-  type FrameRange,
   type FrameTable,
+  getFrameCount,
   getFrameMidpointMs,
 } from 'features/timeline/frameTable';
 import {formatSeconds} from 'services/ffmpeg/rangeArguments';
@@ -10,9 +10,29 @@ import type {Overlay} from './VideoEditor';
 /** Images otherwise get a 1/25 s time base, which is coarser than most videos' frames. */
 const IMAGE_TIMESCALE = 10_000;
 
-/** Halfway through the previous frame, so that rounding cannot move a change to another frame. */
-function getChangeTimeMs(table: FrameTable, frameIndex: number): number {
-  return frameIndex > 0 ? getFrameMidpointMs(table, frameIndex - 1) : 0;
+/**
+ * Fills the frames that have no overlay. The overlay filter's `enable` option
+ * cannot do that: FFmpeg 5 evaluates it at the times of both inputs.
+ */
+export const TRANSPARENT_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAgAAAAICAYAAADED76LAAAAD0lEQVQY02NgGAUMDAwMAAEIAAHEOhmJAAAAAElFTkSuQmCC';
+
+type ImageChange = {frameIndex: number; imagePath: string};
+
+function listImageChanges(
+  overlays: readonly Overlay[],
+  blankPath: string,
+): ImageChange[] {
+  const changes = [
+    {frameIndex: 0, imagePath: blankPath},
+    ...overlays.flatMap(({range, imagePath}) => [
+      {frameIndex: range.startFrameIndex, imagePath},
+      {frameIndex: range.endFrameIndex + 1, imagePath: blankPath},
+    ]),
+  ];
+  return changes.filter(
+    (change, index) => change.frameIndex !== changes[index + 1]?.frameIndex,
+  );
 }
 
 function quotePath(path: string): string {
@@ -23,45 +43,21 @@ function quotePath(path: string): string {
 export function buildOverlayScript(
   table: FrameTable,
   overlays: readonly Overlay[],
+  blankPath: string,
   getAbsolutePath: (path: string) => string,
 ): string {
-  const startTimesMs = overlays.map(({range}, index) =>
-    index > 0 ? getChangeTimeMs(table, range.startFrameIndex) : 0,
+  // An image after the last frame would make the overlay filter repeat that frame.
+  const changes = listImageChanges(overlays, blankPath).filter(
+    ({frameIndex}) => frameIndex < getFrameCount(table),
   );
-  const lines = overlays.flatMap(({imagePath}, index) => {
-    const endMs = startTimesMs[index + 1] ?? table.durationMs;
-    return [
-      `file ${quotePath(getAbsolutePath(imagePath))}`,
-      `option framerate ${IMAGE_TIMESCALE}`,
-      `duration ${formatSeconds(endMs - startTimesMs[index])}`,
-    ];
-  });
+  // Halfway through the previous frame, so that rounding cannot move a change to another frame.
+  const timesMs = changes.map(({frameIndex}) =>
+    frameIndex > 0 ? getFrameMidpointMs(table, frameIndex - 1) : 0,
+  );
+  const lines = changes.flatMap(({imagePath}, index) => [
+    `file ${quotePath(getAbsolutePath(imagePath))}`,
+    `option framerate ${IMAGE_TIMESCALE}`,
+    `duration ${formatSeconds((timesMs[index + 1] ?? table.durationMs) - timesMs[index])}`,
+  ]);
   return ['ffconcat version 1.0', ...lines, ''].join('\n');
-}
-
-function mergeAdjacentRanges(overlays: readonly Overlay[]): FrameRange[] {
-  const ranges: FrameRange[] = [];
-  for (const {range} of overlays) {
-    const previous = ranges[ranges.length - 1];
-    if (previous?.endFrameIndex === range.startFrameIndex - 1) {
-      previous.endFrameIndex = range.endFrameIndex;
-    } else {
-      ranges.push({...range});
-    }
-  }
-  return ranges;
-}
-
-/** An FFmpeg expression that is non-zero on exactly the frames that have an overlay. */
-export function buildEnableExpression(
-  table: FrameTable,
-  overlays: readonly Overlay[],
-): string {
-  return mergeAdjacentRanges(overlays)
-    .map(({startFrameIndex, endFrameIndex}) => {
-      const start = formatSeconds(getChangeTimeMs(table, startFrameIndex));
-      const end = formatSeconds(getFrameMidpointMs(table, endFrameIndex));
-      return `between(t,${start},${end})`;
-    })
-    .join('+');
 }

@@ -3,6 +3,8 @@ import {MediaError} from 'features/media/mediaError';
 import {type Box, findBox, listBoxes, type ReadBytes} from './mp4Boxes';
 
 const FIRST_BOX_TYPES = ['ftyp', 'moov', 'mdat', 'wide', 'free', 'skip'];
+/** The box is read into memory. Ten minutes at 240 fps take about 2.3 MB. */
+const MAX_MOVIE_BOX_BYTES = 32_000_000;
 
 function hasMovieAndMedia(boxes: Box[]): boolean {
   return Boolean(findBox(boxes, 'moov') && findBox(boxes, 'mdat'));
@@ -41,6 +43,12 @@ export async function findMovieBox(
     throw new MediaError(
       'truncatedFile',
       `moov or mdat is incomplete at sizeBytes ${sizeBytes}`,
+    );
+  }
+  if (movieBox.end - movieBox.start > MAX_MOVIE_BOX_BYTES) {
+    throw new MediaError(
+      'tooLong',
+      `moov exceeds ${MAX_MOVIE_BOX_BYTES} bytes`,
     );
   }
   return movieBox;

@@ -9,7 +9,7 @@ export type Box = {type: string; start: number; end: number};
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
 
-export async function readView(
+async function readView(
   readBytes: ReadBytes,
   offsetBytes: number,
   lengthBytes: number,
@@ -59,4 +59,29 @@ export async function listBoxes(
 
 export function findBox(boxes: readonly Box[], type: string): Box | undefined {
   return boxes.find(box => box.type === type);
+}
+
+/** The content of the descendant of `parent` at `path`, such as `edts/elst`. */
+export async function readNestedBox(
+  readBytes: ReadBytes,
+  parent: Box,
+  path: string,
+): Promise<DataView | undefined> {
+  let box: Box | undefined = parent;
+  for (const type of path.split('/')) {
+    box = box && findBox(await listBoxes(readBytes, box), type);
+  }
+  return box && readView(readBytes, box.start, box.end - box.start);
+}
+
+/** Reads `box` once, and answers later reads that are inside it from memory. */
+export async function preloadBox(
+  readBytes: ReadBytes,
+  {start, end}: Box,
+): Promise<ReadBytes> {
+  const content = await readBytes(start, end - start);
+  return async (offset, length) =>
+    offset >= start && offset + length <= end
+      ? content.subarray(offset - start, offset - start + length)
+      : readBytes(offset, length);
 }

@@ -3,6 +3,8 @@ import {
   EncodedPacketSink,
   Input,
   type InputVideoTrack,
+  Logging,
+  LogLevel,
   MP4,
   QTFF,
 } from 'mediabunny';
@@ -16,10 +18,13 @@ import {
 import type {FileStore} from 'services/file-store/FileStore';
 
 import {findMovieBox} from './findMovieBox';
-import type {ReadBytes} from './mp4Boxes';
-import {readEditEndMs} from './readEditEnd';
+import {preloadBox, type ReadBytes} from './mp4Boxes';
+import {readSampleTable} from './readSampleTable';
 
-async function readPacketTimings(track: InputVideoTrack) {
+// mediabunny warns of codecs and edit lists that it cannot decode itself, which is not its job here.
+Logging.level = LogLevel.Errors;
+
+async function readFragmentedPackets(track: InputVideoTrack) {
   const sink = new EncodedPacketSink(track);
   const options = {metadataOnly: true};
   const timings: PacketTiming[] = [];
@@ -32,7 +37,8 @@ async function readPacketTimings(track: InputVideoTrack) {
     });
     packet = await sink.getNextPacket(packet, options);
   }
-  return timings;
+  // An edit list hides the packets before 0.
+  return timings.filter(timing => timing.timestampMs >= 0);
 }
 
 /**
@@ -44,9 +50,10 @@ export async function openVideoFile(
   path: string,
 ): Promise<VideoFile> {
   const sizeBytes = await fileStore.getSizeBytes(path);
-  const readBytes: ReadBytes = (offsetBytes, lengthBytes) =>
+  const readFile: ReadBytes = (offsetBytes, lengthBytes) =>
     fileStore.readBytes(path, offsetBytes, lengthBytes);
-  const movieBox = await findMovieBox(readBytes, sizeBytes);
+  const movieBox = await findMovieBox(readFile, sizeBytes);
+  const readBytes = await preloadBox(readFile, movieBox);
   const input = new Input({
     formats: [MP4, QTFF],
     source: new CustomSource({
@@ -61,8 +68,8 @@ export async function openVideoFile(
     const timeline =
       track &&
       buildTimeline(
-        await readPacketTimings(track),
-        await readEditEndMs(readBytes, movieBox, track.id),
+        (await readSampleTable(readBytes, movieBox, track.id)) ??
+          (await readFragmentedPackets(track)),
       );
     if (!timeline) {
       throw new MediaError('notVideo', `${path} has no video frames`);
