@@ -1,3 +1,4 @@
+import {DEFAULT_FAKE_CAMERA_PORT} from './fakes/camera/fakeCameraRemote';
 import {startFakeCamera} from './fakes/camera/startFakeCamera';
 import {demoCoach, demoLearner} from './seed/demoAccounts';
 import {seedDemoData} from './seed/seedDemoData';
@@ -31,7 +32,10 @@ runStack(async stopOnExit => {
   const apiPort = await readFreePort('API_PORT', 8080);
   const metroPort = await readFreePort('METRO_PORT', 8081);
   const previewPort = await readFreePort('PREVIEW_PORT', 8082);
-  const cameraPort = await readFreePort('CAMERA_PORT', 8090);
+  const cameraPort = await readFreePort(
+    'CAMERA_PORT',
+    DEFAULT_FAKE_CAMERA_PORT,
+  );
   const deviceFacingHost = process.env.DEV_HOST ?? loopbackHost;
   await warnIfRedisIsDown(getRedisUrl());
 

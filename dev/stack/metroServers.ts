@@ -27,12 +27,15 @@ async function loadMetroConfig(
   return {...config, reporter};
 }
 
-/** Serves the bundle that a debug build on a phone loads. */
+/** Serves the bundle that a debug build on a phone loads. FAKE_DEVICES selects the dev entry. */
 export async function startPhoneMetro(
   host: string,
   port: number,
 ): Promise<void> {
-  const config = await loadMetroConfig('metro.config.js', port);
+  const configPath = process.env.FAKE_DEVICES
+    ? 'dev/phone/metro.config.js'
+    : 'metro.config.js';
+  const config = await loadMetroConfig(configPath, port);
   const {middleware, websocketEndpoints} = createDevServerMiddleware({
     host,
     port,

@@ -9,6 +9,8 @@ type Props = {
   label: string;
   onPress: () => void;
   variant?: 'plain' | 'card' | 'scrim' | 'brand';
+  /** `small` keeps its 44 pt touch target through `hitSlop`. */
+  size?: 'regular' | 'small';
   tone?: Tone;
   /** Set on toggles only. A selected button has the brand background. */
   isSelected?: boolean;
@@ -21,6 +23,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  size = 'regular',
   tone,
   isSelected,
   isDisabled,
@@ -33,9 +36,19 @@ export function IconButton({
       aria-checked={isSelected}
       aria-label={label}
       disabled={isDisabled}
+      hitSlop={size === 'small' ? 7 : 0}
       onPress={() => onPress()}
-      style={[styles.button, styles[isSelected ? 'brand' : variant]]}>
-      <Icon icon={icon} size={21} tone={tone} isFilled={isFilled} />
+      style={[
+        styles.button,
+        styles[size],
+        styles[isSelected ? 'brand' : variant],
+      ]}>
+      <Icon
+        icon={icon}
+        size={size === 'small' ? 16 : 21}
+        tone={tone}
+        isFilled={isFilled}
+      />
     </Touchable>
   );
 }

@@ -3,12 +3,12 @@ import {colors, minTouchSize, radius} from 'theme';
 
 export const styles = StyleSheet.create({
   button: {
-    width: minTouchSize,
-    height: minTouchSize,
     borderRadius: radius.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  regular: {width: minTouchSize, height: minTouchSize},
+  small: {width: 30, height: 30},
   plain: {},
   card: {backgroundColor: colors.card},
   scrim: {backgroundColor: colors.scrim},

@@ -68,6 +68,7 @@ export const reviews = {
   markedFrame: 'Marked frame %{number}',
   feedback: {
     open: 'Finish review',
+    openShort: 'Finish',
     title: 'Your feedback',
     noteFrom: '%{name} wrote: “%{note}”',
     comment: 'Comment',
@@ -79,10 +80,10 @@ export const reviews = {
   },
   walkthrough: {
     coachTitle: 'Coach’s walkthrough',
-    draftTitle: 'Your walkthrough',
+    draftTitle: 'Voice',
     record: 'Record voice',
     recording: 'Recording',
-    recordingHint: 'Talk, scrub and draw. It all replays.',
+    recordingHint: 'Talk, scrub and draw.',
     stop: 'Stop recording',
     play: 'Play walkthrough',
     pause: 'Pause walkthrough',

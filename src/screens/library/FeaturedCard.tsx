@@ -73,6 +73,7 @@ export function FeaturedCard({
       <View style={styles.featuredMenu}>
         <IconButton
           variant="scrim"
+          size="small"
           icon={Ellipsis}
           label={t('media.videoOptions', {title})}
           onPress={onMorePress}

@@ -53,10 +53,5 @@ export const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.brand,
   },
-  featuredMenu: {
-    position: 'absolute',
-    top: spacing.xs,
-    right: spacing.xs,
-    transform: [{scale: 0.75}],
-  },
+  featuredMenu: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 });

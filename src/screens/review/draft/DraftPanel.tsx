@@ -1,12 +1,9 @@
 import {Button} from 'components/Button';
-import {ConfirmSheet} from 'components/ConfirmSheet';
-import {IconButton} from 'components/IconButton';
 import {PermissionSheet} from 'components/PermissionSheet';
 import {Text} from 'components/Text';
 import type {Review} from 'data/api/reviewsApi';
 import {t} from 'i18n';
 import Mic from 'lucide-react-native/icons/mic';
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {styles} from '../styles';
@@ -22,14 +19,11 @@ export function DraftPanel({
   viewModel: DraftViewModel;
 }) {
   const {draft, recorder, replay} = viewModel;
-  const [openSheet, setOpenSheet] = useState<
-    'feedback' | 'deleteRecording' | null
-  >(null);
-  const closeSheet = () => setOpenSheet(null);
-  const showSheet = (sheet: typeof openSheet) => {
+  const [isFeedbackOpen, setIsFeedbackOpen] = useState(false);
+  const openFeedback = () => {
     replay.playback.pause();
     viewModel.player.pause();
-    setOpenSheet(sheet);
+    setIsFeedbackOpen(true);
   };
 
   return (
@@ -39,7 +33,7 @@ export function DraftPanel({
           {t('reviews.quotedNote', {note: review.note})}
         </Text>
       ) : null}
-      {draft.recording && (
+      {draft.recording ? (
         <WalkthroughCard
           title={t('reviews.walkthrough.draftTitle')}
           playback={replay.playback}
@@ -47,17 +41,15 @@ export function DraftPanel({
           durationMs={draft.recording.durationMs}
           waveform={viewModel.waveform}
           trailing={
-            <IconButton
-              icon={Trash}
-              tone="muted"
-              label={t('reviews.walkthrough.delete')}
-              onPress={() => showSheet('deleteRecording')}
+            <Button
+              size="compact"
+              label={t('reviews.feedback.openShort')}
+              onPress={openFeedback}
             />
           }
         />
-      )}
-      <View style={styles.buttonRow}>
-        {!draft.recording && (
+      ) : (
+        <View style={styles.buttonRow}>
           <View style={styles.buttonCell}>
             <Button
               variant="secondary"
@@ -67,28 +59,20 @@ export function DraftPanel({
               onPress={() => recorder.startRecording(draft.drawings)}
             />
           </View>
-        )}
-        <View style={styles.buttonCell}>
-          <Button
-            label={t('reviews.feedback.open')}
-            isDisabled={recorder.status === 'busy'}
-            onPress={() => showSheet('feedback')}
-          />
+          <View style={styles.buttonCell}>
+            <Button
+              label={t('reviews.feedback.open')}
+              isDisabled={recorder.status === 'busy'}
+              onPress={openFeedback}
+            />
+          </View>
         </View>
-      </View>
+      )}
       <FeedbackSheet
-        isVisible={openSheet === 'feedback'}
+        isVisible={isFeedbackOpen}
         review={review}
         viewModel={viewModel}
-        onClose={closeSheet}
-      />
-      <ConfirmSheet
-        isVisible={openSheet === 'deleteRecording'}
-        title={t('reviews.walkthrough.deleteTitle')}
-        message={t('reviews.walkthrough.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        onConfirm={viewModel.deleteRecording}
-        onClose={closeSheet}
+        onClose={() => setIsFeedbackOpen(false)}
       />
       <PermissionSheet
         name="microphone"

@@ -1,7 +1,11 @@
 import {CancelReviewSheet} from 'components/CancelReviewSheet';
+import {ConfirmSheet} from 'components/ConfirmSheet';
 import {QueueEntryStatus} from 'components/QueueEntryStatus';
 import type {Review} from 'data/api/reviewsApi';
 import type {VideoFile} from 'features/media/videoFile';
+import {t} from 'i18n';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
 import {ReviewWorkspace} from '../ReviewWorkspace';
 import {useReviewCancellation} from '../useReviewCancellation';
 import {RecordingCard} from '../walkthrough/RecordingCard';
@@ -21,6 +25,16 @@ export function DraftWorkspace({
   const {closure, recorder, replay} = viewModel;
   const isRecording = recorder.status === 'recording';
   const replayActivity = replay.isRunning ? 'replaying' : 'none';
+  const [isDeletingRecording, setIsDeletingRecording] = useState(false);
+  const deleteRecordingAction = {
+    label: t('reviews.walkthrough.delete'),
+    icon: Trash,
+    onPress: () => setIsDeletingRecording(true),
+  };
+  const menuActions = viewModel.draft.recording
+    ? [deleteRecordingAction, cancellation.action]
+    : [cancellation.action];
+
   return (
     <ReviewWorkspace
       review={review}
@@ -29,13 +43,21 @@ export function DraftWorkspace({
       player={viewModel.player}
       editor={viewModel.editor}
       voiceActivity={isRecording ? 'recording' : replayActivity}
-      menuActions={closure ? [] : [cancellation.action]}>
+      menuActions={closure ? [] : menuActions}>
       {closure && <QueueEntryStatus entry={closure} />}
       {isRecording && <RecordingCard recorder={recorder} />}
       {!closure && !isRecording && (
         <DraftPanel review={review} viewModel={viewModel} />
       )}
       <CancelReviewSheet {...cancellation.sheetProps} />
+      <ConfirmSheet
+        isVisible={isDeletingRecording}
+        title={t('reviews.walkthrough.deleteTitle')}
+        message={t('reviews.walkthrough.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={viewModel.deleteRecording}
+        onClose={() => setIsDeletingRecording(false)}
+      />
     </ReviewWorkspace>
   );
 }
