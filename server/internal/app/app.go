@@ -93,7 +93,8 @@ func (a *App) initialize(ctx context.Context, settings config.Server, store stor
 		return fmt.Errorf("build router: %w", err)
 	}
 	a.Jobs = listJobs(handlers, ledger)
-	if a.jobRunner, err = jobs.NewRunner(settings.RedisURL, a.Jobs, a.logger); err != nil {
+	// The queue is named after the database, so that deployments can share one Redis.
+	if a.jobRunner, err = jobs.NewRunner(settings.RedisURL, "throughline:"+connConfig.Database, a.Jobs, a.logger); err != nil {
 		return err
 	}
 	subscribers := map[string]database.Subscriber{events.Channel: a.hub, media.UploadReleaseChannel: a.locker}

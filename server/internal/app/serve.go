@@ -2,7 +2,6 @@ package app
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"net"
 	"net/http"
@@ -44,7 +43,11 @@ func (a *App) Serve(ctx context.Context, apiListener, metricsListener net.Listen
 	}
 	err := group.Wait()
 	a.locker.Close()
-	return errors.Join(err, database.Close(a.DB))
+	// Closing fails for connections that an outage has broken, which must not fail the shutdown.
+	if closeErr := database.Close(a.DB); closeErr != nil {
+		a.logger.Warn("close database connections", "error", closeErr)
+	}
+	return err
 }
 
 func (a *App) serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {

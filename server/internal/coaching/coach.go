@@ -87,13 +87,14 @@ type pageItem struct {
 
 // queryPageItems includes reviews only for a public profile, since their learners agreed to a public page.
 func queryPageItems(db *gorm.DB, coach user.User) *gorm.DB {
-	return db.Table(`(
+	items := db.Raw(`
 		SELECT 'teaching' AS kind, id, title, thumbnail_file_id, duration_ms, published_at
 		FROM videos WHERE owner_id = ? AND published_at IS NOT NULL
 		UNION ALL
 		SELECT 'review', id, title, thumbnail_file_id, duration_ms, closed_at
-		FROM reviews WHERE coach_id = ? AND state = 'reviewed' AND is_public AND ?
-	) AS page_items`, coach.ID, coach.ID, coach.IsPublicProfile).Order("published_at DESC, id")
+		FROM reviews WHERE coach_id = ? AND state = 'reviewed' AND is_public AND ?`,
+		coach.ID, coach.ID, coach.IsPublicProfile)
+	return db.Table("(?) AS page_items", items).Order("published_at DESC, id")
 }
 
 func (s *Service) convertPageItem(item pageItem) api.CoachPageItem {

@@ -32,18 +32,19 @@ type Job struct {
 // Runner schedules and executes jobs while Redis is reachable.
 type Runner struct {
 	redisOptions asynq.RedisConnOpt
+	queue        string
 	jobs         []Job
 	logger       *slog.Logger
 }
 
-// NewRunner parses redisURL without connecting.
-func NewRunner(redisURL string, jobs []Job, logger *slog.Logger) (*Runner, error) {
+// NewRunner parses redisURL without connecting. Runners with the same queue share the work.
+func NewRunner(redisURL, queue string, jobs []Job, logger *slog.Logger) (*Runner, error) {
 	redisOptions, err := asynq.ParseRedisURI(redisURL)
 	if err != nil {
 		// The value can contain a password, so the message omits it.
 		return nil, errors.New("REDIS_URL is not a redis://, rediss://, redis-socket:// or redis-sentinel:// URL")
 	}
-	return &Runner{redisOptions: redisOptions, jobs: jobs, logger: logger}, nil
+	return &Runner{redisOptions: redisOptions, queue: queue, jobs: jobs, logger: logger}, nil
 }
 
 // Run works until ctx ends. It waits for Redis first; asynq reconnects by itself after that.
@@ -60,13 +61,14 @@ func (r *Runner) Run(ctx context.Context) error {
 	for _, job := range r.jobs {
 		mux.HandleFunc(job.Name, func(ctx context.Context, _ *asynq.Task) error { return job.Run(ctx) })
 		// The next scheduled run is the retry.
-		task := asynq.NewTask(job.Name, nil, asynq.MaxRetry(0), asynq.Timeout(jobTimeout), asynq.Unique(uniquenessTTL))
+		task := asynq.NewTask(job.Name, nil, asynq.Queue(r.queue), asynq.MaxRetry(0), asynq.Timeout(jobTimeout), asynq.Unique(uniquenessTTL))
 		if _, err := scheduler.Register(job.Schedule, task); err != nil {
 			return fmt.Errorf("schedule job %s at %q: %w", job.Name, job.Schedule, err)
 		}
 	}
 	server := asynq.NewServerFromRedisClient(client, asynq.Config{
 		Concurrency:     concurrency,
+		Queues:          map[string]int{r.queue: 1},
 		ShutdownTimeout: shutdownTimeout,
 		Logger:          debugLogger{r.logger},
 		HealthCheckFunc: health.recordResult,
