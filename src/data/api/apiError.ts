@@ -10,6 +10,7 @@ export type ErrorCode =
   | 'unreachable'
   | 'signedOut'
   | 'saveFailed'
+  | 'keychainUnavailable'
   | 'unknown';
 
 /** The serialisable form of an error, as RTK Query and the outbox store it. */
@@ -73,6 +74,7 @@ const TRANSIENT_CODES: ErrorCode[] = [
   'signedOut',
   'saveFailed',
   'downloadFailed',
+  'keychainUnavailable',
 ];
 
 /** True if the same request may succeed later with no action by the user. */

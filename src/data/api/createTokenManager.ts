@@ -13,6 +13,11 @@ export type TokenManager = {
   clearTokens(): Promise<void>;
 };
 
+/** The keychain can refuse access while the phone is locked, so this failure is transient. */
+function throwKeychainError(error: unknown): never {
+  throw new DataError('keychainUnavailable', `TokenStore failed: ${error}`);
+}
+
 export function createTokenManager(
   http: AxiosInstance,
   tokenStore: TokenStore,
@@ -24,7 +29,9 @@ export function createTokenManager(
 
   async function getTokens(userId: string): Promise<Tokens> {
     if (tokens === undefined) {
-      const storedTokens = await tokenStore.readTokens();
+      const storedTokens = await tokenStore
+        .readTokens()
+        .catch(throwKeychainError);
       tokens = tokens === undefined ? storedTokens : tokens;
     }
     if (tokens?.userId !== userId) {
@@ -36,7 +43,7 @@ export function createTokenManager(
 
   async function setTokens(newTokens: Tokens): Promise<void> {
     tokens = newTokens;
-    await tokenStore.writeTokens(newTokens);
+    await tokenStore.writeTokens(newTokens).catch(throwKeychainError);
   }
 
   async function clearTokens(): Promise<void> {

@@ -177,6 +177,21 @@ describe('a refused item', () => {
   });
 });
 
+it('retries, and stays signed in, while the keychain is locked', async () => {
+  const readTokens = jest
+    .spyOn(phone.services.tokenStore, 'readTokens')
+    .mockRejectedValue(new Error('errSecInteractionNotAllowed'));
+  await advanceTime();
+  await phone.restart();
+  draw();
+  await advanceTime();
+
+  readTokens.mockRestore();
+  await advanceTime(2000);
+
+  expect(getSyncState()).toBe('synced');
+});
+
 it('sends a drawing while a large upload is in progress', async () => {
   phone.intercept((config, send) =>
     config.method === 'patch' ? new Promise(() => {}) : send(config),

@@ -8,7 +8,7 @@ export const storageStatusSlice = createSlice({
   initialState: {
     hasLoadFailed: false,
     hasSaveFailed: false,
-    hasCorruptRecords: false,
+    corruptKeys: [] as string[],
   },
   reducers: {
     loadFailed(state) {
@@ -17,11 +17,11 @@ export const storageStatusSlice = createSlice({
     saveFinished(state, action: PayloadAction<{hasFailed: boolean}>) {
       state.hasSaveFailed = action.payload.hasFailed;
     },
-    corruptRecordsFound(state) {
-      state.hasCorruptRecords = true;
+    corruptRecordsFound(state, action: PayloadAction<string[]>) {
+      state.corruptKeys = action.payload;
     },
     corruptRecordsAcknowledged(state) {
-      state.hasCorruptRecords = false;
+      state.corruptKeys = [];
     },
   },
 });
@@ -43,5 +43,5 @@ export function selectStorageProblem({
   if (storageStatus.hasSaveFailed) {
     return 'saveFailed';
   }
-  return storageStatus.hasCorruptRecords ? 'corruptRecords' : null;
+  return storageStatus.corruptKeys.length > 0 ? 'corruptRecords' : null;
 }

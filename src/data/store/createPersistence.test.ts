@@ -184,6 +184,23 @@ describe('a corrupt record', () => {
   });
 });
 
+it('sends an edit whose outbox row is corrupt', async () => {
+  phone.setNetworkMode('online');
+  await draw(0, 'sent');
+  phone.setNetworkMode('offline');
+  await draw(0, 'unsent');
+  const [itemKey] = Object.keys(phone.getState().outbox);
+  rows.set(`state/outbox/${itemKey}`, '{"key":');
+
+  await phone.restart();
+  phone.setNetworkMode('online');
+  await advanceTime();
+
+  expect(listShapeIds(await test.openLearnerPhone(), videoId)).toEqual([
+    'unsent',
+  ]);
+});
+
 describe('storage that cannot be loaded', () => {
   beforeEach(async () => {
     rows.set('formatVersion', '999');

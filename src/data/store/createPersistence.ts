@@ -34,7 +34,7 @@ export function createPersistence(
       crashReporter.reportError(
         new Error(`Corrupt storage rows: ${corruptKeys.join(', ')}`),
       );
-      getStore().dispatch(corruptRecordsFound());
+      getStore().dispatch(corruptRecordsFound(corruptKeys));
       // Without cursors, the next pull restores each record that the server has.
       return {...state, syncCursors: {}};
     } catch (error) {

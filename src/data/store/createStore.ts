@@ -7,6 +7,7 @@ import {api} from 'data/api/api';
 import {createApiClient} from 'data/api/createApiClient';
 import {createResponseCache} from 'data/api/responseCache';
 import {reachabilityChanged} from 'data/connectivity/connectivitySlice';
+import {restoreCorruptItems} from 'data/outbox/restoreCorruptItems';
 import {regionUnitsDetected} from 'data/preferences/preferencesSlice';
 import {selectUserId} from 'data/session/sessionSelectors';
 import {signedOut} from 'data/session/sessionSlice';
@@ -84,6 +85,7 @@ export function createStore(services: Services): CreatedStore {
   const persistor = persistStore(store, null, () => {
     const units = services.usesMetricSystem ? 'metric' : 'imperial';
     store.dispatch(regionUnitsDetected(units));
+    store.dispatch(restoreCorruptItems());
     onLoaded();
   });
 

@@ -10,6 +10,7 @@ it.each([
   ['120', 120_000],
   ['Fri, 01 May 2026 10:00:30 GMT', 30_000],
   ['Fri, 01 May 2026 09:00:00 GMT', 0],
+  ['99999999999', 86_400_000],
   ['soon', null],
   [undefined, null],
 ])('reads the Retry-After header %p as %p', (header, expectedMs) => {

@@ -1,5 +1,7 @@
 const INITIAL_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 300_000;
+/** One day. A timer with a delay over 24 days would fire at once. */
+const MAX_RETRY_AFTER_MS = 86_400_000;
 
 /** The delay after the `failureCount`-th consecutive failure: 2 s, doubling to 5 min. */
 export function getBackoffDelayMs(failureCount: number): number {
@@ -17,5 +19,7 @@ export function parseRetryAfterMs(
   const delayMs = /^\d+$/.test(header)
     ? Number(header) * 1000
     : Date.parse(header) - nowMs;
-  return Number.isNaN(delayMs) ? null : Math.max(0, delayMs);
+  return Number.isNaN(delayMs)
+    ? null
+    : Math.min(Math.max(0, delayMs), MAX_RETRY_AFTER_MS);
 }

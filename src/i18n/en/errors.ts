@@ -11,6 +11,8 @@ export const errors = {
   signedOut: signInAgain,
   saveFailed:
     'We couldn’t save to this phone. Free up some space and try again.',
+  keychainUnavailable:
+    'We couldn’t use this phone’s secure storage. Unlock it and try again.',
   unknown: tryAgain,
 
   invalid_request: 'Some of that wasn’t accepted. Check it and try again.',
