@@ -7,6 +7,7 @@ const compiledPackages = [
   'immer',
   'lucide-react-native',
   'make-plural',
+  'mediabunny',
   'react-redux',
   'standard-navigation',
   'uuid',

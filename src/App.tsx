@@ -37,8 +37,9 @@ export function App({services, children}: Props) {
           {startedStore && (
             <Provider store={startedStore.store}>
               <PersistGate persistor={startedStore.persistor}>
-                <StorageNotice />
-                <RootNavigator />
+                <StorageNotice>
+                  <RootNavigator />
+                </StorageNotice>
                 {children}
               </PersistGate>
             </Provider>

@@ -1,10 +1,14 @@
 import type {SheetAction} from 'components/ActionSheet';
+import {createAnalysisSlots} from 'components/AnalysisControls';
+import {withAnalysisGraphics} from 'components/AnalysisGraphics/withAnalysisGraphics';
 import {createDrawingFrameOverlay} from 'components/DrawingOverlay/createDrawingFrameOverlay';
+import {ShotSummary} from 'components/ShotSummary';
 import {VideoWorkspace} from 'components/VideoWorkspace';
 import type {Review} from 'data/api/reviewsApi';
 import {alignDrawings} from 'features/drawing/frameDrawings';
 import type {VideoFile} from 'features/media/videoFile';
 import type {Player} from 'features/playback/types';
+import {useSwingAnalysis} from 'hooks/swing-analysis/useSwingAnalysis';
 import type {DrawingEditor} from 'hooks/useDrawingEditor';
 import {useVideoExport} from 'hooks/useVideoExport';
 import {t} from 'i18n';
@@ -45,13 +49,17 @@ export function ReviewWorkspace({
     () => ({kind: 'review', reviewId: review.id}) as const,
     [review.id],
   );
+  const analysis = useSwingAnalysis({reference, video, player});
   const videoExport = useVideoExport({reference, video, title: review.title});
 
   const createOverlay = () =>
-    createDrawingFrameOverlay([
-      ...alignDrawings(review.learnerAnnotations, video.frameTable),
-      ...editor.drawings,
-    ]);
+    withAnalysisGraphics(
+      createDrawingFrameOverlay([
+        ...alignDrawings(review.learnerAnnotations, video.frameTable),
+        ...editor.drawings,
+      ]),
+      analysis,
+    );
 
   const commonActions: SheetAction[] = [
     {
@@ -73,6 +81,7 @@ export function ReviewWorkspace({
   return (
     <>
       <VideoWorkspace
+        {...createAnalysisSlots(analysis)}
         video={video}
         player={player}
         editor={editor}
@@ -87,7 +96,12 @@ export function ReviewWorkspace({
             onShare={() => videoExport.shareVideo(createOverlay())}
           />
         }
-        panel={<View style={styles.panel}>{children}</View>}
+        panel={
+          <View style={styles.panel}>
+            {children}
+            {review.shot && <ShotSummary shot={review.shot} />}
+          </View>
+        }
       />
       {videoExport.element}
     </>
