@@ -1,13 +1,7 @@
 'worklet';
 
-import {
-  hasBallMoved,
-  offerBlob,
-  reviewCandidate,
-  type BallSelection,
-} from './ballSelection';
+import {offerBlob, reviewCandidate, type BallSelection} from './ballSelection';
 import {createBallTrack, updateBallTrack} from './ballTrack';
-import {confirmDeparture, type DepartureEvidence} from './departure';
 import {createPlaneView, type PlaneView} from './planeView';
 import {
   createRegionMotion,
@@ -17,11 +11,11 @@ import {
 import {
   createRegionSearch,
   getRegionBounds,
-  measureOffset,
   searchRegion,
   type RegionBounds,
   type RegionSearch,
 } from './regionSearch';
+import {detectShot, type Shot} from './shot';
 import type {
   BallDeparture,
   BallRegion,
@@ -38,10 +32,9 @@ export type BallDetector = {
   msPerTimestampUnit: number;
   previousTimestampMs: number;
   selection: BallSelection;
-  evidence: DepartureEvidence;
   search: RegionSearch;
   motion: RegionMotion;
-  lastShot: {timestampMs: number; contrast: number};
+  lastShot: Shot;
 };
 
 const MS_PER_UNIT = {seconds: 1000, milliseconds: 1, nanoseconds: 1e-6};
@@ -52,8 +45,6 @@ const TEE_MEMORY_MS = 20_000;
 /** A gap in the stream counts as this long, so that it confirms nothing. */
 const MAX_FRAME_INTERVAL_MS = 125;
 const COVER_TIMEOUT_MS = 30_000;
-/** In region sides from the centre; the margin allows for handheld drift. */
-const MAX_BALL_OFFSET = 1;
 const STILL_AFTER_MS = 1500;
 
 /** Allocates every buffer that `updateBallDetector` needs. */
@@ -68,7 +59,6 @@ export function createBallDetector(
     msPerTimestampUnit: MS_PER_UNIT[timestampUnit],
     previousTimestampMs: Infinity,
     selection: {ball: createBallTrack(), candidate: createBallTrack()},
-    evidence: {bareDurationMs: 0},
     search: createRegionSearch(),
     motion: createRegionMotion(),
     lastShot: {timestampMs: 0, contrast: 0},
@@ -94,36 +84,23 @@ function lookForBalls(
   reviewCandidate(selection, bounds, timestampMs);
 }
 
-function updateState(
-  detector: BallDetector,
-  view: PlaneView,
-  bounds: RegionBounds,
-  timestampMs: number,
-  elapsedMs: number,
-): BallDeparture | null {
-  const {selection, evidence} = detector;
-  const {ball} = selection;
-  if (!ball.blob) {
-    return null;
-  }
-  const hasRolledOut = measureOffset(ball.blob, bounds) > MAX_BALL_OFFSET;
-  const departureTimestampMs = hasRolledOut
-    ? timestampMs
-    : confirmDeparture(evidence, ball, view, timestampMs, elapsedMs);
-  if (departureTimestampMs !== null && !hasBallMoved(selection)) {
-    detector.state = 'absent';
-    detector.lastShot = {timestampMs, contrast: ball.blob.contrast};
-    ball.blob = null;
-    selection.candidate.blob = null;
-    return {departureTimestampMs, delayMs: timestampMs - departureTimestampMs};
-  }
+function updateState(detector: BallDetector, timestampMs: number): void {
+  const {ball} = detector.selection;
   if (!ball.isVisible && timestampMs - ball.lostAtMs > COVER_TIMEOUT_MS) {
-    detector.state = 'looking';
     ball.blob = null;
-    return null;
   }
-  detector.state = ball.isVisible ? 'present' : 'covered';
-  return null;
+  if (ball.blob) {
+    detector.state = ball.isVisible ? 'present' : 'covered';
+  } else if (detector.state !== 'absent') {
+    detector.state = 'looking';
+  }
+}
+
+function recordShot(detector: BallDetector, shot: Shot): void {
+  detector.state = 'absent';
+  detector.lastShot = shot;
+  detector.selection.ball.blob = null;
+  detector.selection.candidate.blob = null;
 }
 
 /** Takes the next frame. Returns a departure when the state becomes absent. */
@@ -146,5 +123,20 @@ export function updateBallDetector(
   updateBallTrack(detector.selection.ball, view, timestampMs, elapsedMs);
   updateBallTrack(detector.selection.candidate, view, timestampMs, elapsedMs);
   lookForBalls(detector, view, bounds, timestampMs);
-  return updateState(detector, view, bounds, timestampMs, elapsedMs);
+  const shot = detectShot(
+    detector.selection,
+    view,
+    bounds,
+    timestampMs,
+    elapsedMs,
+  );
+  if (!shot) {
+    updateState(detector, timestampMs);
+    return null;
+  }
+  recordShot(detector, shot);
+  return {
+    departureTimestampMs: shot.timestampMs,
+    delayMs: timestampMs - shot.timestampMs,
+  };
 }

@@ -1,19 +1,21 @@
 'worklet';
 
 import {startBallTrack, type BallTrack} from './ballTrack';
-import type {Blob} from './blobs';
+import type {Blob} from './types';
 import type {PlaneView} from './planeView';
-import {scoreBlob, type RegionBounds} from './regionSearch';
+import {isCentral, scoreBlob, type RegionBounds} from './regionSearch';
 
 /** The ball that is watched, and the best other blob, which may replace it. */
 export type BallSelection = {ball: BallTrack; candidate: BallTrack};
 
 const MIN_REST_MS = 200;
-const CANDIDATE_TIMEOUT_MS = 500;
+const CANDIDATE_TIMEOUT_MS = 600;
 /** A score must be this much higher to replace a visible blob. */
 const REPLACEMENT_FACTOR = 1.25;
 /** A weaker blob that appears when the ball goes is its tee or a divot. */
 const MIN_MOVED_CONTRAST_SHARE = 0.7;
+const MIN_UNCOVERED_CONTRAST_SHARE = 0.35;
+const MAX_TAKEAWAY_MS = 600;
 
 function isOnTrack(blob: Blob, track: BallTrack): boolean {
   const tracked = track.blob;
@@ -23,6 +25,11 @@ function isOnTrack(blob: Blob, track: BallTrack): boolean {
     Math.hypot(blob.x - tracked.x, blob.y - tracked.y) <
       blob.radiusPx + tracked.radiusPx
   );
+}
+
+/** Such a track is not replaced until its departure is confirmed or refuted. */
+function isDeparting(track: BallTrack): boolean {
+  return track.blob !== null && !track.isVisible && track.bareDurationMs > 0;
 }
 
 /** Gives a blob to the track that follows it, or makes it the candidate. */
@@ -43,21 +50,32 @@ export function offerBlob(
     return;
   }
   const isSameBlob = isOnTrack(blob, track);
+  if (isDeparting(track)) {
+    return;
+  }
   const {firstSeenMs, restDurationMs} = track;
   startBallTrack(track, view, blob, isSameBlob ? firstSeenMs : timestampMs);
   track.restDurationMs = isSameBlob ? restDurationMs : 0;
 }
 
-/** Whether the ball is out of sight because it now lies at the candidate. */
-export function hasBallMoved({ball, candidate}: BallSelection): boolean {
-  return (
-    ball.blob !== null &&
-    candidate.blob !== null &&
-    !ball.isVisible &&
-    candidate.isVisible &&
-    candidate.firstSeenMs >= ball.lostAtMs &&
-    candidate.blob.contrast >= MIN_MOVED_CONTRAST_SHARE * ball.blob.contrast
-  );
+/**
+ * Whether the ball now lies at the candidate: it was nudged there, or the
+ * watched blob was a club head that has drawn back and uncovered it.
+ */
+export function hasBallMoved(
+  {ball, candidate}: BallSelection,
+  bounds: RegionBounds,
+): boolean {
+  if (!ball.blob || !candidate.blob || ball.isVisible || !candidate.isVisible) {
+    return false;
+  }
+  const contrastShare = candidate.blob.contrast / ball.blob.contrast;
+  const appearedAfterMs = candidate.firstSeenMs - ball.lostAtMs;
+  const wasMoving = ball.restDurationMs < MIN_REST_MS;
+  return wasMoving && isCentral(candidate.blob, bounds)
+    ? appearedAfterMs >= -MAX_TAKEAWAY_MS &&
+        contrastShare >= MIN_UNCOVERED_CONTRAST_SHARE
+    : appearedAfterMs >= 0 && contrastShare >= MIN_MOVED_CONTRAST_SHARE;
 }
 
 /** Promotes a candidate that is at rest, and drops one that is gone. */
@@ -79,12 +97,14 @@ export function reviewCandidate(
   }
   const isBetter =
     !ball.blob ||
-    hasBallMoved(selection) ||
-    scoreBlob(candidate.blob, bounds) >
-      REPLACEMENT_FACTOR * scoreBlob(ball.blob, bounds);
+    hasBallMoved(selection, bounds) ||
+    (!isDeparting(ball) &&
+      scoreBlob(candidate.blob, bounds) >
+        REPLACEMENT_FACTOR * scoreBlob(ball.blob, bounds));
   if (isAtRest && isBetter) {
     selection.ball = candidate;
     selection.candidate = ball;
+    ball.blob = ball.isVisible ? ball.blob : null;
   } else if (isOnTrack(candidate.blob, ball)) {
     candidate.blob = null;
   }

@@ -2,8 +2,12 @@
 
 import type {Point} from 'features/geometry/types';
 
-import type {Blob} from './blobs';
-import {createFollowGrid, followBall} from './followBall';
+import type {Blob} from './types';
+import {
+  calculateContrastShare,
+  createFollowGrid,
+  followBall,
+} from './followBall';
 import type {Grid} from './grid';
 import {createGround, learnGround, type Ground} from './ground';
 import type {PlaneView} from './planeView';
@@ -16,6 +20,10 @@ export type BallTrack = {
   firstSeenMs: number;
   /** The first frame of the current period out of sight. */
   lostAtMs: number;
+  /** The last frame on which nothing, such as a club, was next to it. */
+  lastAloneMs: number;
+  /** For how long bare ground has been visible in its spot. */
+  bareDurationMs: number;
   restPosition: Point;
   /** For how long it has been visible near `restPosition`. */
   restDurationMs: number;
@@ -24,6 +32,7 @@ export type BallTrack = {
 };
 
 const LEARNING_TIME_MS = 250;
+const MAX_ALONE_CLUTTER = 0.08;
 const REST_TOLERANCE_RADII = 1.5;
 /** With less of its usual contrast, something touches the ball. */
 const MIN_CLEAR_CONTRAST_SHARE = 0.8;
@@ -34,6 +43,8 @@ export function createBallTrack(): BallTrack {
     isVisible: false,
     firstSeenMs: 0,
     lostAtMs: 0,
+    bareDurationMs: 0,
+    lastAloneMs: -Infinity,
     restPosition: {x: 0, y: 0},
     restDurationMs: 0,
     ground: createGround(),
@@ -50,6 +61,7 @@ export function startBallTrack(
   track.blob = blob;
   track.isVisible = true;
   track.firstSeenMs = timestampMs;
+  track.lastAloneMs = -Infinity;
   track.restPosition = {x: blob.x, y: blob.y};
   track.restDurationMs = 0;
   learnGround(track.ground, view, blob, 1);
@@ -79,9 +91,15 @@ export function updateBallTrack(
   if (!blob) {
     return;
   }
-  const seen = followBall(track.grid, view, blob);
+  const found = followBall(track.grid, view, blob);
+  const isClear =
+    found !== null &&
+    calculateContrastShare(found, blob) >= MIN_CLEAR_CONTRAST_SHARE;
+  // What shows dimly in the spot of a lost ball is its tee.
+  const seen = track.isVisible || isClear ? found : null;
   if (track.isVisible && !seen) {
     track.lostAtMs = timestampMs;
+    track.bareDurationMs = 0;
   }
   track.isVisible = seen !== null;
   if (!seen) {
@@ -90,12 +108,13 @@ export function updateBallTrack(
   blob.x = seen.x;
   blob.y = seen.y;
   updateRest(track, seen, elapsedMs);
-  const contrastShare = seen.contrast / seen.luma / (blob.contrast / blob.luma);
-  if (contrastShare >= MIN_CLEAR_CONTRAST_SHARE) {
+  if (isClear) {
     const weight = 1 - Math.exp(-elapsedMs / LEARNING_TIME_MS);
     blob.luma += weight * (seen.luma - blob.luma);
     blob.groundLuma += weight * (seen.groundLuma - blob.groundLuma);
     blob.contrast += weight * (seen.contrast - blob.contrast);
-    learnGround(track.ground, view, seen, weight);
+    const clutter = learnGround(track.ground, view, seen, weight);
+    track.lastAloneMs =
+      clutter <= MAX_ALONE_CLUTTER ? timestampMs : track.lastAloneMs;
   }
 }

@@ -3,18 +3,10 @@
 import type {Point} from 'features/geometry/types';
 import type {LumaFrame} from 'features/luma/types';
 
+import {measureShape} from './blobShape';
 import {BALL_RADIUS_CELLS, sampleGrid, type Grid} from './grid';
 import type {PlaneView} from './planeView';
-
-/** A bright spot of about a ball's size. Positions are in picture pixels. */
-export type Blob = Point & {
-  radiusPx: number;
-  luma: number;
-  /** The mean luma of the ring around the spot. */
-  groundLuma: number;
-  /** `luma` minus the ring's second brightest cell, so a tee is tolerated. */
-  contrast: number;
-};
+import type {Blob} from './types';
 
 /** The cells at each side of a grid that hold only the ring of a blob. */
 export const RING_RADIUS_CELLS = 4;
@@ -59,29 +51,8 @@ function measureBlob(
     luma,
     groundLuma: ringSum / RING_X.length,
     contrast: luma - secondBrightest,
+    elongation: 1,
   };
-}
-
-/** Moves a blob to the centroid of its bright cells. */
-function centerBlob(grid: LumaFrame, blob: Blob): void {
-  const {pixels, width} = grid;
-  const threshold = (blob.luma + blob.groundLuma) / 2;
-  const centerIndex = blob.y * width + blob.x;
-  let weightSum = 0;
-  let sumX = 0;
-  let sumY = 0;
-  for (let dy = -BALL_RADIUS_CELLS; dy <= BALL_RADIUS_CELLS; dy++) {
-    for (let dx = -BALL_RADIUS_CELLS; dx <= BALL_RADIUS_CELLS; dx++) {
-      const weight = pixels[centerIndex + dy * width + dx] - threshold;
-      if (weight > 0) {
-        weightSum += weight;
-        sumX += weight * dx;
-        sumY += weight * dy;
-      }
-    }
-  }
-  blob.x += sumX / weightSum;
-  blob.y += sumY / weightSum;
 }
 
 /** Adds a blob, or keeps the stronger of two that overlap. */
@@ -136,7 +107,7 @@ export function findBlobs(
   const blobs = scanGrid(grid, minContrast);
   for (let index = 0; index < blobs.length; index++) {
     const blob = blobs[index];
-    centerBlob(grid, blob);
+    measureShape(grid, blob);
     blob.x = centerPx.x + (blob.x - (grid.width - 1) / 2) * cellSizePx;
     blob.y = centerPx.y + (blob.y - (grid.height - 1) / 2) * cellSizePx;
     blob.radiusPx = radiusPx;

@@ -1,6 +1,6 @@
 'worklet';
 
-import type {Blob} from './blobs';
+import type {Blob} from './types';
 import {createGrid, sampleGrid, type Grid} from './grid';
 import type {PlaneView} from './planeView';
 
@@ -8,12 +8,17 @@ import type {PlaneView} from './planeView';
 export type Ground = {patch: Grid; reference: Float32Array};
 
 /** Fractions of cells that differ from the remembered ground. */
-export type GroundMismatch = {spot: number; surroundings: number};
+export type GroundMismatch = {
+  spot: number;
+  /** The part of the spot that differs by more than a divot does. */
+  spotObject: number;
+  surroundings: number;
+};
 
 const HALF_SIDE_CELLS = 8;
 const SIDE_CELLS = 2 * HALF_SIDE_CELLS + 1;
 const SPOT_RADIUS_CELLS = 3.2;
-const MIN_TOLERANCE_LUMA = 6;
+const MIN_TOLERANCE_LUMA = 4;
 const RELATIVE_TOLERANCE = 0.15;
 /** A club or a shoe differs from the ground by more than grass or a divot. */
 const OBJECT_TOLERANCE_FACTOR = 1.7;
@@ -110,25 +115,28 @@ export function measureGroundMismatch(
   sampleGrid(ground.patch, view, ball, ball.radiusPx);
   const gain = estimateGain(ground);
   if (gain === null) {
-    return {spot: 1, surroundings: 1};
+    return {spot: 1, spotObject: 1, surroundings: 1};
   }
   const {reference} = ground;
   const {pixels} = ground.patch;
   const tolerance = calculateTolerance(ball);
+  const objectTolerance = OBJECT_TOLERANCE_FACTOR * tolerance;
   let spotCount = 0;
+  let spotObjectCount = 0;
   let surroundingCount = 0;
   for (let index = 0; index < reference.length; index++) {
     const difference = pixels[index] / gain - reference[index];
-    if (difference > tolerance || difference < -tolerance) {
-      if (SPOT_MASK[index]) {
-        spotCount++;
-      } else {
-        surroundingCount++;
-      }
+    const distance = difference < 0 ? -difference : difference;
+    if (SPOT_MASK[index]) {
+      spotCount += distance > tolerance ? 1 : 0;
+      spotObjectCount += distance > objectTolerance ? 1 : 0;
+    } else if (distance > tolerance) {
+      surroundingCount++;
     }
   }
   return {
     spot: spotCount / SPOT_CELL_COUNT,
+    spotObject: spotObjectCount / SPOT_CELL_COUNT,
     surroundings: surroundingCount / SURROUNDING_CELL_COUNT,
   };
 }

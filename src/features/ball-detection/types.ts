@@ -38,3 +38,15 @@ export type BallDeparture = {
   /** How long before the current frame the ball left. */
   delayMs: number;
 };
+
+/** A bright spot of about a ball's size. Positions are in picture pixels. */
+export type Blob = Point & {
+  radiusPx: number;
+  luma: number;
+  /** The mean luma of the ring around the spot. */
+  groundLuma: number;
+  /** `luma` minus the ring's second brightest cell, so a tee is tolerated. */
+  contrast: number;
+  /** The variance along the long axis over that along the short one. */
+  elongation: number;
+};

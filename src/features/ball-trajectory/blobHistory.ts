@@ -1,6 +1,6 @@
 'worklet';
 
-import type {Blob} from 'features/ball-detection/blobs';
+import type {Blob} from 'features/ball-detection/types';
 import {createFollowGrid, followBall} from 'features/ball-detection/followBall';
 import type {Grid} from 'features/ball-detection/grid';
 import type {PlaneView} from 'features/ball-detection/planeView';

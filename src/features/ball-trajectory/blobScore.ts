@@ -1,6 +1,6 @@
 'worklet';
 
-import type {Blob} from 'features/ball-detection/blobs';
+import type {Blob} from 'features/ball-detection/types';
 import {
   createGround,
   learnGround,

@@ -12,14 +12,16 @@ type RestingBall = Point & {radiusPx: number};
 /** A spot with its distance along a ray from the resting ball. */
 type RaySpot = {spot: MovingSpot; distancePx: number};
 
+type Limit = {receding: number; crossing: number};
+
 const MAX_FRAME_COUNT = 11;
-const MIN_FLIGHT_SCORE = 2.4;
+/** A receding ball stays in sight for longer than one that crosses. */
+const MIN_SCORE = {receding: 4.5, crossing: 2.4};
 /** How far a spot may lie beside the ray: this plus a share of its distance. */
 const RAY_TOLERANCE_RADII = 0.7;
 const RAY_TOLERANCE_SHARE = 0.025;
 /** Radii of the picture per downswing; a flying tee or divot is slower. */
-const MIN_RECEDING_SPEED = 60;
-const MIN_CROSSING_SPEED = 300;
+const MIN_SPEED = {receding: 60, crossing: 300};
 /** The ratio of consecutive steps; perspective makes them shrink. */
 const MIN_STEP_RATIO = 0.35;
 const MAX_STEP_RATIO = 1.25;
@@ -57,17 +59,12 @@ function selectOnRay(
   return onRay;
 }
 
-function calculateMinSpeedPx(
-  ball: RestingBall,
-  through: Point,
-  downswingDuration: number,
-): number {
-  const crossingShare =
-    Math.cos(Math.atan2(through.y - ball.y, through.x - ball.x)) ** 2;
-  const speed =
-    MIN_RECEDING_SPEED +
-    crossingShare * (MIN_CROSSING_SPEED - MIN_RECEDING_SPEED);
-  return (speed * ball.radiusPx) / downswingDuration;
+/** Blends a limit by the ray's direction: upward recedes, sideways crosses. */
+function blendLimit(limit: Limit, ball: RestingBall, through: Point): number {
+  const angle = Math.atan2(through.y - ball.y, through.x - ball.x);
+  return (
+    limit.receding + Math.cos(angle) ** 2 * (limit.crossing - limit.receding)
+  );
 }
 
 function calculateSpeed(from: RaySpot, to: RaySpot): number {
@@ -148,16 +145,19 @@ export function findFlight(
     .slice(2)
     .flatMap((_, index) => findMovingSpots(distinct, cameraPath, index + 1));
   let best: MovingSpot[] = [];
-  let bestScore = MIN_FLIGHT_SCORE;
+  let bestScore = 0;
   spots.forEach(through => {
     const onRay = selectOnRay(spots, ball, through);
-    const minSpeedPx = calculateMinSpeedPx(ball, through, downswingDuration);
+    const minSpeedPx =
+      (blendLimit(MIN_SPEED, ball, through) * ball.radiusPx) /
+      downswingDuration;
+    const minScore = blendLimit(MIN_SCORE, ball, through);
     onRay.forEach(first =>
       onRay.forEach(second => {
         if (isPlausibleStart(first, second, minSpeedPx)) {
           const chain = extendChain(first, second, onRay);
           const score = scoreChain(chain);
-          if (score > bestScore) {
+          if (score >= minScore && score > bestScore) {
             best = chain;
             bestScore = score;
           }

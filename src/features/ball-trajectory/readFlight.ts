@@ -10,20 +10,17 @@ import {findFlight} from './flightPath';
 import type {Ball, FramePoint} from './types';
 
 const FLIGHT_PIXEL_COUNT = 230_000;
-/** One sample per 1/60 s of real time, whatever the playback speed. */
-const FLIGHT_SAMPLES_PER_DOWNSWING = 16;
+/** About 60 and 240 samples per second of real time, at any playback speed. */
+const RECEDING_SAMPLES_PER_DOWNSWING = 16;
+const CROSSING_SAMPLES_PER_DOWNSWING = 56;
 const FLIGHT_SAMPLE_COUNT = 13;
 
-/** Detects the ball on the first frames of its flight. */
-export async function readFlight(
+async function readFlightAtStride(
   source: FrameSource,
   ball: Omit<Ball, 'flightPoints'>,
   downswingFrameCount: number,
+  stride: number,
 ): Promise<FramePoint[]> {
-  const stride = Math.max(
-    1,
-    Math.floor(downswingFrameCount / FLIGHT_SAMPLES_PER_DOWNSWING),
-  );
   const restFrameIndex = ball.departureFrameIndex - 1;
   const sampling = createSampling(
     source,
@@ -45,4 +42,28 @@ export async function readFlight(
     frameIndex: toFrameIndex(spot.sampleIndex, sampling),
     ...toPicturePoint(spot, viewport),
   }));
+}
+
+/**
+ * Detects the ball on the first frames of its flight. A ball that crosses the
+ * picture is gone within a few samples, so a finer stride is tried second.
+ */
+export async function readFlight(
+  source: FrameSource,
+  ball: Omit<Ball, 'flightPoints'>,
+  downswingFrameCount: number,
+): Promise<FramePoint[]> {
+  const [coarseStride, fineStride] = [
+    RECEDING_SAMPLES_PER_DOWNSWING,
+    CROSSING_SAMPLES_PER_DOWNSWING,
+  ].map(count => Math.max(1, Math.floor(downswingFrameCount / count)));
+  const points = await readFlightAtStride(
+    source,
+    ball,
+    downswingFrameCount,
+    coarseStride,
+  );
+  return points.length > 0 || fineStride === coarseStride
+    ? points
+    : readFlightAtStride(source, ball, downswingFrameCount, fineStride);
 }

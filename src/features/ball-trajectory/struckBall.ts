@@ -4,8 +4,8 @@ import {
   findBlobs,
   mergeBlob,
   RING_RADIUS_CELLS,
-  type Blob,
 } from 'features/ball-detection/blobs';
+import type {Blob} from 'features/ball-detection/types';
 import {BALL_RADIUS_CELLS, createGrid} from 'features/ball-detection/grid';
 import {
   createFrameView,
@@ -80,7 +80,9 @@ function judgeBlob(
     (lastSeenIndex + 0.5 - search.impactTime) /
     (search.impactTime - search.topTime) /
     IMPACT_TIME_DEVIATION;
-  const hasLeft = lastSeenIndex < views.length - MIN_FRAME_COUNT_AFTER;
+  const hasLeft =
+    lastSeenIndex > topIndex &&
+    lastSeenIndex < views.length - MIN_FRAME_COUNT_AFTER;
   const score = hasLeft
     ? scoreDisappearance(
         blob,

@@ -6,6 +6,7 @@ import type {FrameSource} from 'features/luma/frameSource';
 import {findKeyPositions} from './keyPositions';
 import {locateSwings} from './locateSwings';
 import {measureSwing, type MeasuredSwing} from './measureSwing';
+import {hasBothPhases, isSwingLike} from './plausibility';
 import type {KeyPositionFrameIndexes, SwingEstimate} from './types';
 
 export type SwingAnalysis = {
@@ -26,12 +27,12 @@ async function chooseSwing(
   let swingWithoutBall: MeasuredSwing | null = null;
   for (const estimate of estimates) {
     const swing = await measureSwing(source, estimate);
-    if (swing) {
+    if (swing && isSwingLike(swing)) {
       const ball = await findBall(source, swing.estimate);
       if (ball) {
         return {swing, ball};
       }
-      swingWithoutBall ??= swing;
+      swingWithoutBall ??= hasBothPhases(swing) ? swing : null;
     }
   }
   return swingWithoutBall && {swing: swingWithoutBall, ball: null};

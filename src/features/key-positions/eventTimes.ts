@@ -1,100 +1,92 @@
-import {findFastest, findRestTime, sampleProfile} from './motionProfile';
+import {findLullTime, findPeak, type LullSearch, type TimeWindow} from './lull';
 import type {RefinedSwing} from './refineSwing';
 
-// Times are in sampled frames; the constants are in downswing durations.
-const TOP_SMOOTHING = 0.3;
-const TOP_SEARCH_START = 0.5;
-const TOP_SEARCH_END = 1.8;
-const TOP_REST_SHARE = 0.1;
-const TOP_OFFSET = 0;
-const TOP_TEMPLATE_WEIGHT = 0;
+// The constants are in downswing durations, and the results in sampled frames.
 
-const BODY_SMOOTHING = 0.4;
-const ADDRESS_SEARCH_START = 2;
-const ADDRESS_SEARCH_END = 4.5;
-const ADDRESS_REST_SHARE = 0.05;
-const ADDRESS_OFFSET = 0;
+/** Backward from impact. */
+const TOP_SEARCH: LullSearch = {
+  start: -0.5,
+  end: -1.8,
+  smoothing: 0.3,
+  peakWindow: {start: -0.5, end: -1.8, smoothing: 0.3},
+  exponent: 0.5,
+  slope: 0.55,
+};
 
-const CLUB_SMOOTHING = 0.15;
-const TAKEAWAY_BEFORE = 0.3;
-const TAKEAWAY_AFTER = 1.2;
-const TAKEAWAY_DURATION = 2;
-const TAKEAWAY_REST_SHARE = 0.15;
-const TAKEAWAY_OFFSET = 0;
+/** Backward from the end of the backswing. */
+const ADDRESS_SEARCH: LullSearch = {
+  start: -2,
+  end: -4.5,
+  smoothing: 0.4,
+  peakWindow: {start: -2.5, end: -0.5, smoothing: 0.4},
+  exponent: 0.5,
+  slope: 0.12,
+};
+/** Smoothing puts a lull this far before the motion that follows it. */
+const ADDRESS_DELAY = 0.1;
 
-const FINISH_SMOOTHING = 0.25;
-const FINISH_SEARCH_START = 1.5;
-const FINISH_SEARCH_END = 4.5;
-const FINISH_REST_SHARE = 0.1;
-const FINISH_OFFSET = 0.2;
+/** Around the body's address, when the club head leaves the ball. */
+const TAKEAWAY_WINDOW: TimeWindow = {start: -0.3, end: 0.9, smoothing: 0.25};
+/** Backward from the club head's fastest moment in that window. */
+const TAKEAWAY_SEARCH: LullSearch = {
+  start: 0,
+  end: -2,
+  smoothing: 0.25,
+  peakWindow: {start: 0, end: 0, smoothing: 0.25},
+  exponent: 0.5,
+  slope: 0.2,
+};
+const TAKEAWAY_DELAY = 0.17;
 
-/** The top is the end of the lull that precedes the downswing. */
+/** Forward from impact. */
+const FINISH_SEARCH: LullSearch = {
+  start: 1.3,
+  end: 4.5,
+  smoothing: 0.25,
+  peakWindow: {start: -0.5, end: 1, smoothing: 0.25},
+  exponent: 1,
+  slope: 0.04,
+};
+
 export function findTopTime(
   {match, signals}: RefinedSwing,
   impactTime: number,
 ): number {
-  const duration = match.downswingDuration;
-  const profile = sampleProfile(
-    signals.energySums,
-    impactTime - TOP_SEARCH_START * duration,
-    impactTime - TOP_SEARCH_END * duration,
-    TOP_SMOOTHING * duration,
-  );
-  const lullTime =
-    findRestTime(profile, findFastest(profile).speed, TOP_REST_SHARE) +
-    TOP_OFFSET * duration;
-  return lullTime + TOP_TEMPLATE_WEIGHT * (match.topTime - lullTime);
+  const scale = {anchorTime: impactTime, duration: match.downswingDuration};
+  return findLullTime(signals.energySums, scale, TOP_SEARCH);
 }
 
+/** When the body starts to move. */
 export function findAddressTime(
   {match, signals}: RefinedSwing,
   topTime: number,
   duration: number,
 ): number {
-  const end = topTime - match.pause * match.downswingDuration;
-  const smoothing = BODY_SMOOTHING * duration;
-  const backswing = sampleProfile(
-    signals.energySums,
-    end - 2.5 * duration,
-    end - duration / 2,
-    smoothing,
-  );
-  const profile = sampleProfile(
-    signals.energySums,
-    end - ADDRESS_SEARCH_START * duration,
-    end - ADDRESS_SEARCH_END * duration,
-    smoothing,
-  );
+  const anchorTime = topTime - match.pause * match.downswingDuration;
   return (
-    findRestTime(profile, findFastest(backswing).speed, ADDRESS_REST_SHARE) -
-    ADDRESS_OFFSET * duration
+    findLullTime(signals.energySums, {anchorTime, duration}, ADDRESS_SEARCH) +
+    ADDRESS_DELAY * duration
   );
 }
 
+/** When the club head starts to move, from the motion around the ball. */
 export function findTakeawayTime(
-  clubSums: Float64Array,
+  clubEnergySums: Float64Array,
   addressTime: number,
   duration: number,
 ): number {
-  const smoothing = CLUB_SMOOTHING * duration;
-  const peak = findFastest(
-    sampleProfile(
-      clubSums,
-      addressTime - TAKEAWAY_BEFORE * duration,
-      addressTime + TAKEAWAY_AFTER * duration,
-      smoothing,
-    ),
+  const peak = findPeak(
+    clubEnergySums,
+    {anchorTime: addressTime, duration},
+    TAKEAWAY_WINDOW,
   );
-  const profile = sampleProfile(
-    clubSums,
-    peak.time,
-    peak.time - TAKEAWAY_DURATION * duration,
-    smoothing,
+  const time = findLullTime(
+    clubEnergySums,
+    {anchorTime: peak.time, duration},
+    TAKEAWAY_SEARCH,
   );
-  return (
-    findRestTime(profile, peak.speed, TAKEAWAY_REST_SHARE) -
-    TAKEAWAY_OFFSET * duration
-  );
+  // A video that starts with the club already moving has no lull to correct.
+  return time < 1 ? 0 : time + TAKEAWAY_DELAY * duration;
 }
 
 export function findFinishTime(
@@ -102,21 +94,9 @@ export function findFinishTime(
   impactTime: number,
   duration: number,
 ): number {
-  const smoothing = FINISH_SMOOTHING * duration;
-  const through = sampleProfile(
+  return findLullTime(
     signals.energySums,
-    impactTime - duration / 2,
-    impactTime + duration,
-    smoothing,
-  );
-  const profile = sampleProfile(
-    signals.energySums,
-    impactTime + FINISH_SEARCH_START * duration,
-    impactTime + FINISH_SEARCH_END * duration,
-    smoothing,
-  );
-  return (
-    findRestTime(profile, findFastest(through).speed, FINISH_REST_SHARE) +
-    FINISH_OFFSET * duration
+    {anchorTime: impactTime, duration},
+    FINISH_SEARCH,
   );
 }
