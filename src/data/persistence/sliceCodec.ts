@@ -16,10 +16,7 @@ export type SliceCodec = {
 
 export type SliceCodecs = Record<string, SliceCodec>;
 
-export function listChangedKeys(
-  previous: SliceState,
-  next: SliceState,
-): string[] {
+function listChangedKeys(previous: SliceState, next: SliceState): string[] {
   const changedKeys = Object.keys(next).filter(
     key => next[key] !== previous[key],
   );
