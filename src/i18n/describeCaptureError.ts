@@ -1,6 +1,7 @@
 import {CameraError} from 'features/connected-camera/cameraError';
 import {getMediaErrorCode, isUnreadableVideo} from 'features/media/mediaError';
 import {t} from 'i18n';
+import {describeMediaError} from './describeMediaError';
 
 /** The user's text for a camera that cannot record or take a command. */
 export function describeCameraError(error: unknown): string {
@@ -17,6 +18,9 @@ export function describeSaveError(error: unknown): string {
   const code = getMediaErrorCode(error);
   if (code === 'diskFull') {
     return t('capture.notices.noSpace');
+  }
+  if (code === 'unsupportedCodec') {
+    return describeMediaError(error);
   }
   if (error instanceof CameraError || code === 'downloadFailed') {
     return t('capture.notices.keptOnCamera');

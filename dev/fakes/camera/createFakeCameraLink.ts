@@ -22,7 +22,10 @@ export function createFakeCameraLink({
   }
   return createZcamLink({
     ...options,
-    defaultAddresses: [address],
-    discovery: {browse: async () => [], isLocalNetworkDenied},
+    defaultAddresses: [],
+    discovery: {
+      browse: async () => ((await isLocalNetworkDenied()) ? [] : [address]),
+      isLocalNetworkDenied,
+    },
   });
 }

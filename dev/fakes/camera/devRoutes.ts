@@ -3,6 +3,7 @@ import {json} from 'node:stream/consumers';
 import {z} from 'zod';
 
 import type {Footage} from '../tee-scene/teeFootage';
+import type {TeeView} from '../tee-scene/teeTimeline';
 import {sendBytes, sendJson, sendStatus} from './httpReplies';
 import type {Exchange} from './zcamRoutes';
 
@@ -14,6 +15,8 @@ const faultsSchema = z
   })
   .partial();
 
+const viewSchema = z.enum(['face-on', 'down-the-line']);
+
 const videoRequestSchema = z.object({
   frameIndexes: z.array(z.int().nonnegative()),
   fps: z.number().positive(),
@@ -22,8 +25,10 @@ const videoRequestSchema = z.object({
 /** Routes that no camera has: the scene's controls, and footage for the preview's phone camera. */
 export async function serveDevRoute(
   {url, request, response, device}: Exchange,
-  loadPhoneFootage: () => Promise<Footage>,
+  loadFootage: (view: TeeView) => Promise<Footage>,
 ): Promise<void> {
+  const loadPhoneFootage = () =>
+    loadFootage(viewSchema.parse(url.searchParams.get('view')));
   switch (url.pathname) {
     case '/dev/roll-ball-in':
       device.timeline.rollBallIn(Date.now());

@@ -57,7 +57,7 @@ export async function startFakeCamera({
     if (request.method === 'OPTIONS') {
       sendStatus(response, 204);
     } else if (url.pathname.startsWith('/dev/')) {
-      await serveDevRoute(exchange, () => loadFootage('face-on'));
+      await serveDevRoute(exchange, loadFootage);
     } else if (device.faults.isConnectionDropped) {
       response.destroy();
     } else {

@@ -1,7 +1,7 @@
 import {fitPicture} from 'features/viewport/projection';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createImageBallDetector} from 'services/jpeg-decoder/createImageBallDetector';
 import type {DecodedImage} from 'services/jpeg-decoder/JpegDecoder';
 import {
@@ -29,6 +29,9 @@ export function createSimulatedPhoneCamera(
     const {fps, isActive, ballRegion, onBallReport, onSessionChange} = props;
     const [image, setImage] = useState<DecodedImage>();
     const [viewSize, onLayout] = useLayoutSize();
+    const window = useWindowDimensions();
+    // The footage of each view has the shape of one orientation.
+    const view = window.width > window.height ? 'down-the-line' : 'face-on';
     const frameTimeMs = useRef(0);
 
     const detectBall = useMemo(
@@ -57,10 +60,12 @@ export function createSimulatedPhoneCamera(
     useEffect(() => {
       const controller = new AbortController();
       if (isActive) {
-        sensor.streamFrames(handleImage, controller.signal).catch(handleError);
+        sensor
+          .streamFrames(view, handleImage, controller.signal)
+          .catch(handleError);
       }
       return () => controller.abort();
-    }, [isActive]);
+    }, [isActive, view]);
 
     const {width, height} = image?.size ?? {};
     useEffect(() => {
@@ -71,11 +76,15 @@ export function createSimulatedPhoneCamera(
           pictureSize: {width, height},
           fileExtension: 'mp4',
           startRecording: async ({path}) =>
-            sensor.startRecording(path, isLimitedTo30Fps.get() ? 30 : fps),
+            sensor.startRecording(
+              view,
+              path,
+              isLimitedTo30Fps.get() ? 30 : fps,
+            ),
         });
       }
       return () => onSessionChange(null);
-    }, [fps, height, isActive, onSessionChange, width]);
+    }, [fps, height, isActive, onSessionChange, view, width]);
 
     const shownSize =
       image && viewSize && props.resizeMode === 'contain'

@@ -11,6 +11,7 @@ import type {Recording, RecordingEndReason} from 'services/recording/Recording';
 import {
   createTeeTimeline,
   type TeeTimeline,
+  type TeeView,
 } from '../../fakes/tee-scene/teeTimeline';
 import {TEE_TIMING} from '../../fakes/tee-scene/teeTiming';
 import {decodeJpegInBrowser} from './decodeJpegInBrowser';
@@ -20,8 +21,16 @@ const FRAME_INTERVAL_MS = 1000 / TEE_TIMING.fps;
 export type SimulatedSensor = {
   timeline: TeeTimeline;
   /** Delivers every frame in order until `signal` aborts, however late the page runs. */
-  streamFrames(onImage: ImageListener, signal: AbortSignal): Promise<void>;
-  startRecording(path: string, fps: number): Recording<RecordingEndReason>;
+  streamFrames(
+    view: TeeView,
+    onImage: ImageListener,
+    signal: AbortSignal,
+  ): Promise<void>;
+  startRecording(
+    view: TeeView,
+    path: string,
+    fps: number,
+  ): Recording<RecordingEndReason>;
   /** Ends the recording in progress as the system would. */
   endRecording(reason: RecordingEndReason): void;
 };
@@ -36,21 +45,21 @@ export function createSimulatedSensor(
     responseType: 'arraybuffer',
   });
   const timeline = createTeeTimeline(TEE_TIMING);
-  let jpegs: Uint8Array<ArrayBuffer>[] | undefined;
   let endActiveRecording: ((reason: RecordingEndReason) => void) | undefined;
 
-  async function loadJpegs(): Promise<Uint8Array<ArrayBuffer>[]> {
-    const {data} = await http.get<ArrayBuffer>('/phone-frames');
+  async function loadJpegs(view: TeeView): Promise<Uint8Array<ArrayBuffer>[]> {
+    const {data} = await http.get<ArrayBuffer>(`/phone-frames?view=${view}`);
     return createMjpegSplitter().push(new Uint8Array(data));
   }
 
   async function writeVideo(
+    view: TeeView,
     path: string,
     startMs: number,
     fps: number,
   ): Promise<void> {
     const frameIndexes = timeline.listFrameIndexes(startMs, Date.now(), fps);
-    const {data} = await http.post<ArrayBuffer>('/phone-video', {
+    const {data} = await http.post<ArrayBuffer>(`/phone-video?view=${view}`, {
       frameIndexes,
       fps,
     });
@@ -60,8 +69,8 @@ export function createSimulatedSensor(
   return {
     timeline,
 
-    async streamFrames(onImage, signal) {
-      jpegs ??= await loadJpegs();
+    async streamFrames(view, onImage, signal) {
+      const jpegs = await loadJpegs(view);
       let frame: {index: number; image: DecodedImage} | undefined;
       for (
         let timeMs = Date.now();
@@ -77,7 +86,7 @@ export function createSimulatedSensor(
       }
     },
 
-    startRecording(path, fps) {
+    startRecording(view, path, fps) {
       const startMs = Date.now();
       let end: (reason: RecordingEndReason) => void;
       const ended = new Promise<RecordingEndReason>(resolve => {
@@ -88,7 +97,7 @@ export function createSimulatedSensor(
         getDurationMs: () => Date.now() - startMs,
         stop: () => end('stopped'),
         result: ended.then(reason =>
-          writeVideo(path, startMs, fps).then(
+          writeVideo(view, path, startMs, fps).then(
             () => reason,
             error =>
               getMediaErrorCode(error) === 'diskFull'

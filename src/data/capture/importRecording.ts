@@ -3,7 +3,7 @@ import type {AppThunk} from 'data/store/types';
 import {updateVideo} from 'data/videos/videoThunks';
 import type {ShotClip, Video} from 'data/videos/videosSlice';
 import {calculateTimeScale} from 'features/auto-capture/clipRange';
-import {isUnreadableVideo} from 'features/media/mediaError';
+import {getMediaErrorCode, isUnreadableVideo} from 'features/media/mediaError';
 import type {CaptureSource} from 'services/recording/Recorder';
 
 type ImportRequest = {
@@ -31,7 +31,11 @@ export function importRecording(
       }
       return {...video, isRetimed};
     } catch (error) {
-      if (isUnreadableVideo(error)) {
+      // Only the connected camera writes other codecs, and its card has the original.
+      const isCameraCodec =
+        request.source === 'camera' &&
+        getMediaErrorCode(error) === 'unsupportedCodec';
+      if (isUnreadableVideo(error) || isCameraCodec) {
         await services.fileStore.remove(request.path);
       }
       throw error;

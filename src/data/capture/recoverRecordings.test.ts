@@ -1,3 +1,5 @@
+import {execFileSync} from 'node:child_process';
+import {fixtures} from '../../../dev/fixtures/fixtures';
 import {MediaError} from 'features/media/mediaError';
 import {
   createCaptureTestStore,
@@ -20,6 +22,27 @@ it('adds a leftover recording to My Videos, with its source', async () => {
   expect(app.listVideos()).toMatchObject([
     {title: 'Recovered recording', source: 'camera', durationMs: 10_000},
   ]);
+});
+
+it('recovers the complete fragments of a QuickTime file that a crash left open', async () => {
+  const options = '-c copy -movflags frag_keyframe -f mov pipe:1'.split(' ');
+  const movie = execFileSync('ffmpeg', [
+    '-v',
+    'error',
+    '-i',
+    fixtures.landscape.path,
+    ...options,
+  ]);
+  const completeFragments = movie.subarray(0, movie.lastIndexOf('moof') - 4);
+  const openFragment = Buffer.from('\0\0\0\0mdat frames without an index');
+  await app.fileStore.writeBase64(
+    'recordings/phone-1.mov',
+    Buffer.concat([completeFragments, openFragment]).toString('base64'),
+  );
+
+  await app.store.dispatch(recoverRecordings());
+
+  expect(app.listVideos()).toMatchObject([{durationMs: 9000}]);
 });
 
 it('recovers a recording only once', async () => {

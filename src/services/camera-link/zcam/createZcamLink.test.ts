@@ -11,7 +11,7 @@ beforeEach(async () => {
 afterEach(() => camera.stop());
 
 describe('scan', () => {
-  it('finds the camera at the default address', async () => {
+  it('finds a camera that advertises itself', async () => {
     expect(await camera.link.scan()).toEqual([
       {address: camera.address, model: 'Z CAM E2', serialNumber: '329A0010009'},
     ]);
