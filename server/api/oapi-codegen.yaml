@@ -1,5 +1,4 @@
 package: api
-output: api.gen.go
 generate:
   models: true
   gin-server: true

@@ -32,6 +32,8 @@ func ParseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	if connConfig.ConnectTimeout == 0 {
 		connConfig.ConnectTimeout = connectTimeout
 	}
+	// Frees the row locks of an instance that disappears in the middle of a transaction.
+	connConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "30s"
 	return connConfig, nil
 }
 

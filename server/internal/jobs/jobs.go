@@ -1,4 +1,4 @@
-// Package jobs runs periodic maintenance through asynq, once across all instances.
+// Package jobs runs periodic maintenance through asynq. All instances share one queue.
 package jobs
 
 import (
