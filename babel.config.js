@@ -10,6 +10,14 @@ const sourceAliases = Object.fromEntries(
   }),
 );
 
+// Metro sets BABEL_ENV to production for a release bundle.
+const apiUrl = process.env.THROUGHLINE_API_URL ?? '';
+if (process.env.BABEL_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(
+    `THROUGHLINE_API_URL must be an https URL in a release build, got "${apiUrl}"`,
+  );
+}
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [

@@ -12,7 +12,10 @@ export async function createPreviewServices(context: PreviewContext) {
     context,
     media.services.fileStore,
   );
-  const capture = await createPreviewCaptureServices(context, media.services);
+  const capture = await createPreviewCaptureServices(context, {
+    ...media.services,
+    ...platform.services,
+  });
   const monitor = await createPreviewMonitorServices(context);
 
   const services: Services = {

@@ -6,7 +6,12 @@ import type {PreviewConfig} from '../preview/previewConfig';
 import type {CaughtCode} from './mailCatcher';
 import {projectDirectory} from './paths';
 import {loopbackHost} from './ports';
-import {createPreviewRoutes, previewBundlePath} from './previewRoutes';
+import {
+  createPreviewRoutes,
+  previewBundlePath,
+  type Middleware,
+} from './previewRoutes';
+import {StartupError} from './StartupError';
 
 async function loadMetroConfig(
   configPath: string,
@@ -63,15 +68,33 @@ export async function startPreviewMetro(
     'dev/preview/metro.config.js',
     options.port,
   );
+  // Metro serialises the bundle again for each request, which dominates a test's page load.
+  let frozenBundle: Buffer | null = null;
+  const serveFrozenBundle: Middleware = (request, response, next) =>
+    frozenBundle && request.url === previewBundlePath
+      ? response
+          .setHeader('Content-Type', 'text/javascript; charset=utf-8')
+          .end(frozenBundle)
+      : next();
+
   await runServer(config, {
     host: loopbackHost,
     watch: options.isWatching,
     unstable_extraMiddleware: [
+      serveFrozenBundle,
       createPreviewRoutes(options.previewConfig, options.listCodes),
     ],
   });
   const previewUrl = `http://${loopbackHost}:${options.port}`;
   const response = await fetch(previewUrl + previewBundlePath);
-  await response.arrayBuffer();
+  const bundle = Buffer.from(await response.arrayBuffer());
+  if (!options.isWatching) {
+    if (!response.ok) {
+      throw new StartupError(
+        `The preview bundle failed with status ${response.status}.`,
+      );
+    }
+    frozenBundle = bundle;
+  }
   return previewUrl;
 }

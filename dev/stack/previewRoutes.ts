@@ -40,7 +40,7 @@ function findStaticFile(pathname: string): string | undefined {
   return fs.existsSync(filePath) ? filePath : undefined;
 }
 
-type Middleware = (
+export type Middleware = (
   request: IncomingMessage,
   response: ServerResponse,
   next: () => void,

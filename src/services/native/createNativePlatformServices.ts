@@ -24,7 +24,6 @@ import {createNetInfoStatus} from 'services/network-status/createNetInfoStatus';
 import {createNativePermissions} from 'services/permissions/createNativePermissions';
 import type {PlatformServices} from 'services/platformServices';
 import {createKeychainTokenStore} from 'services/token-store/createKeychainTokenStore';
-import {resolveApiBaseUrl} from './resolveApiBaseUrl';
 
 const hapticEffects = {
   selection: 'selection',
@@ -38,7 +37,8 @@ export function createNativePlatformServices(
 ): PlatformServices {
   return {
     crashReporter: startBugsnagReporter(Bugsnag),
-    apiBaseUrl: resolveApiBaseUrl(process.env.THROUGHLINE_API_URL, __DEV__),
+    // babel.config.js inlines this setting, and requires HTTPS in a release.
+    apiBaseUrl: (process.env.THROUGHLINE_API_URL ?? '').replace(/\/+$/, ''),
     httpAdapter: axios.getAdapter('xhr'),
     openSocket: openWebSocket,
     keyValueStorage: createAsyncStorage('throughline'),
