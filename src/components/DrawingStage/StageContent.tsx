@@ -1,7 +1,7 @@
 import {Chip} from 'components/Chip';
 import type {Size} from 'features/geometry/types';
 import {fitPicture} from 'features/viewport/projection';
-import {applyZoom, isZoomed} from 'features/viewport/zoom';
+import {applyZoom} from 'features/viewport/zoom';
 import {t} from 'i18n';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useMemo} from 'react';
@@ -39,6 +39,7 @@ export function StageContent({
     stageSize,
     isZoomEnabled,
     isFreelyMovable,
+    subject: props.subject,
     onZoomedChange: props.onZoomedChange,
   });
   const {liveZoom, settledZoom} = zoom;
@@ -112,7 +113,7 @@ export function StageContent({
             {props.magnifiedPicture}
           </Magnifier>
         )}
-        {isZoomed(settledZoom) && (
+        {!zoom.isDefaultZoom && (
           <View style={styles.zoomReset}>
             <Chip
               variant="scrim"

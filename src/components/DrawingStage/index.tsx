@@ -10,7 +10,7 @@ export type {DrawingStageProps, OverlayLayout} from './types';
 export function DrawingStage(props: DrawingStageProps) {
   const [stageSize, onLayout] = useLayoutSize();
   return (
-    <View onLayout={onLayout} style={styles.stage}>
+    <View testID="drawing-stage" onLayout={onLayout} style={styles.stage}>
       {stageSize && <StageContent {...props} stageSize={stageSize} />}
     </View>
   );

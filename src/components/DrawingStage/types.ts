@@ -1,5 +1,6 @@
 import type {FrameDrawing} from 'features/drawing/types';
 import type {Size} from 'features/geometry/types';
+import type {Subject} from 'features/viewport/framing';
 import type {DrawingEditor} from 'hooks/useDrawingEditor';
 import type {ReactNode} from 'react';
 
@@ -27,7 +28,9 @@ export type DrawingStageProps = {
   isZoomEnabled?: boolean;
   /** Lets the picture be moved off center and made smaller, to line it up with another one. */
   isFreelyMovable?: boolean;
-  /** Called when a zoom gesture starts, and with the result when it ends. */
+  /** The stage opens zoomed in on it. Its identity must be stable. */
+  subject?: Subject | null;
+  /** True from the start of a pinch until the whole picture is shown again. */
   onZoomedChange?: (isZoomed: boolean) => void;
   onTouchStart?: () => void;
   /** Called when a drag starts to draw or change a shape. */

@@ -121,7 +121,9 @@ export function useShapeGestures({
       const endedDrag = canceled ? null : drag.get();
       const shape = endedDrag && draftShape.get();
       scheduleOnRN(finishEdit, endedDrag?.kind ?? 'move', shape);
-      settleZoom();
+      if (!endedDrag) {
+        settleZoom();
+      }
     },
   });
 

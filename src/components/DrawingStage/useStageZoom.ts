@@ -1,15 +1,11 @@
-import type {Size} from 'features/geometry/types';
-import type {Projection} from 'features/viewport/projection';
 import {
-  constrainFreeZoom,
-  constrainZoom,
-  isZoomed,
+  isSameZoom,
   NO_ZOOM,
   scaleZoom,
   translateZoom,
   type Zoom,
 } from 'features/viewport/zoom';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -17,16 +13,13 @@ import {
 } from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import {useFraming, type FramingOptions} from './useFraming';
 
-const MIN_FREE_SCALE = 0.4;
 const DOUBLE_TAP_SCALE = 2;
 const MAX_DOUBLE_TAP_DISTANCE = 24;
 
-type Options = {
-  fitted: Projection;
-  stageSize: Size;
+type Options = FramingOptions & {
   isZoomEnabled: boolean;
-  isFreelyMovable: boolean;
   onZoomedChange?: (isZoomed: boolean) => void;
 };
 
@@ -34,32 +27,24 @@ export type StageZoom = ReturnType<typeof useStageZoom>;
 
 /** `liveZoom` follows the fingers on the UI thread. `settledZoom` is its value after the last gesture. */
 export function useStageZoom({
-  fitted,
-  stageSize,
   isZoomEnabled,
-  isFreelyMovable,
   onZoomedChange,
+  ...options
 }: Options) {
-  const liveZoom = useSharedValue(NO_ZOOM);
-  const [settledZoom, setSettledZoom] = useState(NO_ZOOM);
+  const {fitted, stageSize, isFreelyMovable, subject} = options;
+  const {defaultZoom, settledZoom, constrain, minScale, storeZoom} =
+    useFraming(options);
+  const liveZoom = useSharedValue(settledZoom);
+  const [isPinching, setIsPinching] = useState(false);
 
-  function reportZoomStart() {
-    onZoomedChange?.(true);
-  }
+  const applySettledZoom = useEffectEvent(() => liveZoom.set(settledZoom));
+  useLayoutEffect(() => applySettledZoom(), [fitted, isFreelyMovable, subject]);
 
-  function storeZoom(zoom: Zoom) {
-    setSettledZoom(zoom);
-    onZoomedChange?.(isZoomed(zoom));
-  }
-
-  function resetZoom() {
-    liveZoom.set(NO_ZOOM);
-    storeZoom(NO_ZOOM);
-  }
+  const isZoomed = isPinching || !isSameZoom(settledZoom, NO_ZOOM);
+  useEffect(() => onZoomedChange?.(isZoomed), [isZoomed, onZoomedChange]);
 
   const setLiveZoom = (zoom: Zoom) => {
     'worklet';
-    const constrain = isFreelyMovable ? constrainFreeZoom : constrainZoom;
     liveZoom.set(constrain(zoom, fitted, stageSize));
   };
 
@@ -76,13 +61,15 @@ export function useStageZoom({
   const pinchGesture = usePinchGesture({
     enabled: isZoomEnabled,
     onActivate: () => {
-      scheduleOnRN(reportZoomStart);
+      scheduleOnRN(setIsPinching, true);
     },
     onUpdate: ({scaleChange, focalX: x, focalY: y}) => {
-      const minScale = isFreelyMovable ? MIN_FREE_SCALE : 1;
       setLiveZoom(scaleZoom(liveZoom.get(), scaleChange, {x, y}, minScale));
     },
-    onDeactivate: settleZoom,
+    onDeactivate: () => {
+      settleZoom();
+      scheduleOnRN(setIsPinching, false);
+    },
   });
 
   const twoFingerPanGesture = usePanGesture({
@@ -90,11 +77,7 @@ export function useStageZoom({
     minPointers: 2,
     averageTouches: true,
     simultaneousWith: pinchGesture,
-    onUpdate: event => {
-      if (event.numberOfPointers > 1) {
-        panPicture(event);
-      }
-    },
+    onUpdate: panPicture,
     onDeactivate: settleZoom,
   });
 
@@ -103,26 +86,26 @@ export function useStageZoom({
     numberOfTaps: 2,
     maxDistance: MAX_DOUBLE_TAP_DISTANCE,
     onActivate: ({x, y}) => {
-      const zoom = liveZoom.get();
+      const isWhole = isSameZoom(liveZoom.get(), NO_ZOOM);
       setLiveZoom(
-        isZoomed(zoom) ? NO_ZOOM : scaleZoom(zoom, DOUBLE_TAP_SCALE, {x, y}),
+        isWhole ? scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, {x, y}) : NO_ZOOM,
       );
       settleZoom();
     },
   });
 
-  // The offsets are in points, so they are wrong for a stage of another size.
-  const onLayoutChange = useEffectEvent(resetZoom);
-  useEffect(() => onLayoutChange(), [stageSize, isFreelyMovable]);
-
   return {
     liveZoom,
     settledZoom,
+    isDefaultZoom: isSameZoom(settledZoom, defaultZoom),
     pinchGesture,
     twoFingerPanGesture,
     doubleTapGesture,
     panPicture,
     settleZoom,
-    resetZoom,
+    resetZoom() {
+      liveZoom.set(defaultZoom);
+      storeZoom(defaultZoom);
+    },
   };
 }

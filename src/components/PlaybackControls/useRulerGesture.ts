@@ -54,6 +54,7 @@ export function useRulerGesture(player: Player) {
 
   // A pan's translation omits the activation distance, so the distance is measured from onBegin.
   const gesture = usePanGesture({
+    testID: 'frame-ruler',
     minDistance: 1,
     maxPointers: 1,
     onBegin: ({absoluteX}) => {

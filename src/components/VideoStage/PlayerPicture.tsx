@@ -39,6 +39,8 @@ export function PlayerPicture({
   return (
     <>
       <View
+        // Without this, a change of style would move the native video view to another parent.
+        collapsable={false}
         style={[
           isStillShown ? styles.collapsedSurface : styles.fill,
           isMirrored && canTransformVideoSurface && styles.mirrored,

@@ -21,6 +21,7 @@ export type VideoStageProps = Pick<
   | 'backgroundDrawings'
   | 'renderOverlay'
   | 'isMirrored'
+  | 'subject'
   | 'onTouchStart'
 > & {
   video: VideoFile;
@@ -80,7 +81,9 @@ export function VideoStage({
         {...stageProps}
         pictureSize={video.size}
         picture={
-          <View style={[styles.fill, {opacity: ghostOpacity ?? 1}]}>
+          <View
+            collapsable={false}
+            style={[styles.fill, {opacity: ghostOpacity ?? 1}]}>
             <PlayerPicture
               {...pictureProps}
               isMuted={isMuted}

@@ -81,8 +81,11 @@ export function constrainFreeZoom(
   );
 }
 
-export function isZoomed(zoom: Zoom): boolean {
-  return Math.abs(zoom.scale - 1) > 0.001 || Math.hypot(zoom.x, zoom.y) > 0.5;
+export function isSameZoom(first: Zoom, second: Zoom): boolean {
+  return (
+    Math.abs(first.scale - second.scale) < 0.001 &&
+    Math.hypot(first.x - second.x, first.y - second.y) < 0.5
+  );
 }
 
 /** The React Native transform of `zoom` for a view of `size`, whose origin is its center. */

@@ -1,3 +1,4 @@
+import {AnalysisOverlay} from 'components/AnalysisOverlay';
 import {Chip} from 'components/Chip';
 import {ToolRail} from 'components/ToolRail';
 import {VideoStage} from 'components/VideoStage';
@@ -47,6 +48,13 @@ export function CompareStage({viewModel, onReplace}: Props) {
                 player={pane.player}
                 editor={{...pane.editor, isReadOnly: !isDrawing}}
                 backgroundDrawings={pane.reviewDrawings}
+                renderOverlay={overlayLayout => (
+                  <AnalysisOverlay
+                    analysis={pane.analysis}
+                    {...overlayLayout}
+                  />
+                )}
+                subject={pane.subject}
                 isMirrored={pane.isMirrored}
                 ghostOpacity={isGhost ? viewModel.ghostOpacity : undefined}
                 onTouchStart={() => viewModel.activatePane(pane.name)}
@@ -56,11 +64,7 @@ export function CompareStage({viewModel, onReplace}: Props) {
         })}
       </View>
       <View
-        style={[
-          styles.layer,
-          getDirectionStyle(controlsLayout, isSwapped),
-          isDrawing && styles.besideRail,
-        ]}>
+        style={[styles.layer, getDirectionStyle(controlsLayout, isSwapped)]}>
         {panes.map(pane => (
           <PaneControls
             key={pane.name}
@@ -73,7 +77,8 @@ export function CompareStage({viewModel, onReplace}: Props) {
       <View
         style={[
           styles.syncArea,
-          controlsLayout === 'row' && styles.lowSyncArea,
+          controlsLayout === 'row' && styles.bottomSyncArea,
+          controlsLayout === 'row' && !isLocked && styles.raisedSyncArea,
         ]}>
         <Chip
           role="switch"

@@ -1,3 +1,4 @@
+import {KeyPositionChips} from 'components/KeyPositionChips';
 import {PlaybackControls} from 'components/PlaybackControls';
 import {WorkspaceLayout} from 'components/WorkspaceLayout';
 import {CompareHeader} from './CompareHeader';
@@ -24,6 +25,11 @@ export function CompareWorkspace({onReplace, ...sources}: Props) {
               onChange={viewModel.setGhostOpacity}
             />
           )}
+          <KeyPositionChips
+            player={player}
+            keyPositions={viewModel.hasKeyPositions ? keyPositions : null}
+            onSelect={viewModel.jumpToPosition}
+          />
         </>
       }
       controls={

@@ -17,19 +17,24 @@ type Props = {pane: Pane; viewModel: CompareViewModel; onReplace: () => void};
 /** What floats over one pane: its title with a menu, and its frame counter. */
 export function PaneControls({pane, viewModel, onReplace}: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const {isLocked, isGhostShown, isSwapped} = viewModel;
+  const {isLocked, isGhostShown, isSwapped, isDrawing} = viewModel;
   const isActive = viewModel.activePane === pane;
   const isStacked = viewModel.layout === 'column' && !isGhostShown;
-  const isUpper = (pane.name === 'first') !== isSwapped;
+  const isTopOrLeft = (pane.name === 'first') !== isSwapped;
+  const reachesRightEdge = isStacked || !isTopOrLeft;
 
   return (
     <View
       style={[
         styles.paneControls,
-        isStacked && !isUpper && styles.lowerPaneControls,
-        isStacked && isUpper && !isLocked && styles.upperPaneControls,
+        isStacked && !isTopOrLeft && styles.lowerPaneControls,
+        isStacked && isTopOrLeft && !isLocked && styles.upperPaneControls,
       ]}>
-      <View style={styles.paneTitle}>
+      <View
+        style={[
+          styles.controlRow,
+          isDrawing && reachesRightEdge && styles.besideRail,
+        ]}>
         <Chip
           variant="scrim"
           label={pane.title}
@@ -38,19 +43,26 @@ export function PaneControls({pane, viewModel, onReplace}: Props) {
           })}
           icon={pane.isMirrored ? FlipHorizontal2 : undefined}
           trailingIcon={ChevronDown}
-          isSelected={isActive && (!isLocked || viewModel.isDrawing)}
+          isSelected={isActive && (!isLocked || isDrawing)}
           onPress={() => {
             viewModel.pauseBoth();
             setIsMenuOpen(true);
           }}
         />
       </View>
-      <PaneFrameCounter
-        pane={pane}
-        isLocked={isLocked}
-        isActive={isActive}
-        onActivate={() => viewModel.activatePane(pane.name)}
-      />
+      <View
+        style={[
+          styles.controlRow,
+          reachesRightEdge && styles.endAligned,
+          isDrawing && isStacked && styles.besideRail,
+        ]}>
+        <PaneFrameCounter
+          pane={pane}
+          isLocked={isLocked}
+          isActive={isActive}
+          onActivate={() => viewModel.activatePane(pane.name)}
+        />
+      </View>
       <ActionSheet
         isVisible={isMenuOpen}
         title={pane.title}

@@ -15,11 +15,11 @@ type Props = {
   onActivate: () => void;
 };
 
-function FrameText({player}: {player: Player}) {
+function FrameText({player, isShort}: {player: Player; isShort?: boolean}) {
   const frameIndex = usePlayerState(player, state => state.frameIndex);
   return (
     <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-      {t('analyser.playback.frame', {frameIndex})}
+      {isShort ? frameIndex : t('analyser.playback.frame', {frameIndex})}
     </Text>
   );
 }
@@ -52,7 +52,7 @@ export function PaneFrameCounter({
         aria-label={t('analyser.compare.controlPane', {title})}
         onPress={onActivate}
         style={styles.frameButton}>
-        <FrameText player={player} />
+        <FrameText player={player} isShort />
       </Touchable>
       <StepButton
         player={player}

@@ -16,7 +16,7 @@ const fill = {
 export const styles = StyleSheet.create({
   stage: {flex: 1},
   layer: {...fill, zIndex: 0, gap: 2, pointerEvents: 'box-none'},
-  besideRail: {right: minTouchSize + spacing.sm},
+  besideRail: {paddingRight: minTouchSize + spacing.sm},
   pane: {flex: 1},
   overlaidPane: fill,
   ghostPane: {zIndex: 1},
@@ -28,10 +28,10 @@ export const styles = StyleSheet.create({
   },
   upperPaneControls: {paddingBottom: SEAM_INSET},
   lowerPaneControls: {paddingTop: SEAM_INSET},
-  paneTitle: {flexDirection: 'row', pointerEvents: 'box-none'},
+  controlRow: {flexDirection: 'row', pointerEvents: 'box-none'},
+  endAligned: {justifyContent: 'flex-end'},
   frameCounter: {
-    alignSelf: 'flex-end',
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.pill,
@@ -44,7 +44,9 @@ export const styles = StyleSheet.create({
   },
   frameButton: {
     flexShrink: 1,
+    minWidth: spacing.xxl,
     minHeight: minTouchSize,
+    alignItems: 'center',
     justifyContent: 'center',
   },
   syncArea: {
@@ -53,10 +55,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  lowSyncArea: {
-    justifyContent: 'flex-end',
-    paddingBottom: minTouchSize + INSET * 2,
-  },
+  bottomSyncArea: {justifyContent: 'flex-end', paddingBottom: spacing.xs + 1},
+  raisedSyncArea: {paddingBottom: minTouchSize + INSET * 2},
   ghostRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   ghostSlider: {flex: 1, height: minTouchSize},
   ghostValue: {minWidth: 36, textAlign: 'right'},

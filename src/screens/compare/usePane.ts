@@ -1,11 +1,12 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useGetReviewQuery} from 'data/api/reviewsApi';
-import type {KeyPositions} from 'features/analysis/videoAnalysis';
 import {getReferenceId} from 'features/media/mediaCache';
+import {useSwingAnalysis} from 'hooks/swing-analysis/useSwingAnalysis';
 import type {DrawingTools} from 'hooks/useDrawingTools';
 import {usePlayer} from 'hooks/usePlayer';
 import {useStoredDrawingEditor} from 'hooks/useStoredDrawingEditor';
 import {useMemo, useState} from 'react';
+import {useServices} from 'services/ServicesContext';
 import type {PaneName, PaneSource} from './types';
 
 export type Pane = ReturnType<typeof usePane>;
@@ -16,12 +17,19 @@ export function usePane(
   tools: DrawingTools,
 ) {
   const {reference, video, title} = source;
+  const {canTransformVideoSurface} = useServices();
   const player = usePlayer(video.frameTable);
   const editor = useStoredDrawingEditor(
     getReferenceId(reference),
     player,
     tools,
   );
+  const analysis = useSwingAnalysis({
+    reference,
+    video,
+    player,
+    isReadOnly: true,
+  });
   const {currentData: review} = useGetReviewQuery(
     reference.kind === 'review' ? reference.reviewId : skipToken,
   );
@@ -39,7 +47,10 @@ export function usePane(
     player,
     editor,
     reviewDrawings,
-    keyPositions: null as KeyPositions | null,
+    analysis,
+    // Where a zoomed pane has to show stills, opening it zoomed would make playback jerky.
+    subject: canTransformVideoSurface ? analysis.document.golfer : null,
+    keyPositions: analysis.keyPositions,
     isMirrored,
     toggleMirror: () => setIsMirrored(!isMirrored),
   };
