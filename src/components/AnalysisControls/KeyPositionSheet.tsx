@@ -1,7 +1,10 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Flag from 'lucide-react-native/icons/flag';
 import {View} from 'react-native';
 
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
+import {useDeferredAction} from 'components/Sheet/useDeferredAction';
 import {Text} from 'components/Text';
 import {KEY_POSITION_NAMES} from 'features/analysis/videoAnalysis';
 import type {Tempo} from 'features/key-positions/types';
@@ -21,12 +24,14 @@ const formatSeconds = (durationMs: number) => (durationMs / 1000).toFixed(2);
 
 export function KeyPositionSheet({analysis, tempo, isVisible, onClose}: Props) {
   const {keyPositions} = analysis;
+  const {deferAction, runPendingAction} = useDeferredAction(onClose);
   return (
     <Sheet
       variant="rows"
       title={t('analysis.correction.title')}
       isVisible={isVisible}
-      onClose={onClose}>
+      onClose={onClose}
+      onHidden={runPendingAction}>
       <View style={styles.sheetIntro}>
         <Text variant="detail" tone="muted">
           {t('analysis.correction.hint')}
@@ -43,7 +48,10 @@ export function KeyPositionSheet({analysis, tempo, isVisible, onClose}: Props) {
       {KEY_POSITION_NAMES.map(name => (
         <ListRow
           key={name}
-          title={t(`analysis.positions.${name}`)}
+          icon={Flag}
+          title={t('analysis.correction.set', {
+            position: t(`analysis.positions.${name}`),
+          })}
           detail={
             keyPositions
               ? t('analysis.correction.now', {
@@ -57,6 +65,12 @@ export function KeyPositionSheet({analysis, tempo, isVisible, onClose}: Props) {
           }}
         />
       ))}
+      <ListRow
+        icon={Crosshair}
+        title={t('analysis.ball.correct')}
+        detail={t('analysis.ball.correctDetail')}
+        onPress={() => deferAction(analysis.ballEditing.startPointing)}
+      />
     </Sheet>
   );
 }

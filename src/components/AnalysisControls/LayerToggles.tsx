@@ -1,10 +1,9 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Info from 'lucide-react-native/icons/info';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import Spline from 'lucide-react-native/icons/spline';
 import Zap from 'lucide-react-native/icons/zap';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
@@ -22,20 +21,17 @@ const LAYERS = [
   {layer: 'powerPoint', icon: Zap},
 ] as const;
 
-function BallNotice({analysis}: Props) {
-  const {document, layers, canEdit, status, ballEditing} = analysis;
-  if (document.ball && !(canEdit && (layers.ballFlight || layers.powerPoint))) {
-    return null;
-  }
+/** Narrower than this, the three toggles fit in one row only without icons. */
+const MIN_ICON_ROW_WIDTH = 360;
+
+function NoBallNotice({analysis}: Props) {
+  const {canEdit, status, ballEditing} = analysis;
   if (canEdit) {
-    const label = t(
-      `analysis.ball.${document.ball ? 'wrongBall' : 'pointToIt'}`,
-    );
     return (
       <Chip
         variant="scrim"
         icon={Crosshair}
-        label={label}
+        label={t('analysis.ball.pointToIt')}
         onPress={ballEditing.startPointing}
       />
     );
@@ -51,31 +47,19 @@ function BallNotice({analysis}: Props) {
 }
 
 export function LayerToggles({analysis}: Props) {
-  const {document, layers, availableLayers, canEdit, traceEditing} = analysis;
+  const {document, layers, availableLayers} = analysis;
+  const {width, fontScale} = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_ICON_ROW_WIDTH;
   return (
     <>
-      <View style={styles.wrappingRow}>
-        {canEdit && layers.trace && (
-          <Chip
-            variant="scrim"
-            icon={Pencil}
-            label={t('analysis.trace.edit')}
-            onPress={() =>
-              traceEditing.openTarget(
-                document.traces.clubHead ? 'clubHead' : 'hands',
-              )
-            }
-          />
-        )}
-        <BallNotice analysis={analysis} />
-      </View>
+      {!document.ball && <NoBallNotice analysis={analysis} />}
       <View style={styles.wrappingRow}>
         {LAYERS.map(({layer, icon}) => (
           <Chip
             key={layer}
             role="switch"
             variant="scrim"
-            icon={icon}
+            icon={hasIcons ? icon : undefined}
             label={t(`analysis.layers.${layer}`)}
             isSelected={layers[layer]}
             isDisabled={!availableLayers[layer]}

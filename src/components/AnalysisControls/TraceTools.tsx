@@ -1,4 +1,5 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Spline from 'lucide-react-native/icons/spline';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -13,6 +14,20 @@ import {t} from 'i18n';
 import {styles} from './styles';
 
 type Props = {analysis: SwingAnalysis};
+
+export function EditTraceChip({analysis: {document, traceEditing}}: Props) {
+  return (
+    <Chip
+      variant="scrim"
+      icon={Spline}
+      label={t('analysis.trace.edit')}
+      accessibilityLabel={t('analysis.trace.editLabel')}
+      onPress={() =>
+        traceEditing.openTarget(document.traces.clubHead ? 'clubHead' : 'hands')
+      }
+    />
+  );
+}
 
 export function TargetSwitch({analysis: {traceEditing}}: Props) {
   return (

@@ -1,3 +1,5 @@
+import {View} from 'react-native';
+
 import {AnalysisOverlay} from 'components/AnalysisOverlay';
 import {KeyPositionChips} from 'components/KeyPositionChips';
 import {TaskSheet} from 'components/TaskSheet';
@@ -8,8 +10,9 @@ import type {SwingAnalysis} from 'hooks/swing-analysis/useSwingAnalysis';
 import {LayerToggles} from './LayerToggles';
 import {ModePrompt} from './ModePrompt';
 import {PowerPointLegend} from './PowerPointLegend';
+import {styles} from './styles';
 import {TempoPill} from './TempoPill';
-import {TargetSwitch, TraceActions} from './TraceTools';
+import {EditTraceChip, TargetSwitch, TraceActions} from './TraceTools';
 
 type AnalysisSlots = Pick<
   VideoWorkspaceProps,
@@ -22,7 +25,7 @@ type AnalysisSlots = Pick<
 
 /** The props that put an analysis and its controls into a `VideoWorkspace`. */
 export function createAnalysisSlots(analysis: SwingAnalysis): AnalysisSlots {
-  const {mode, player, keyPositions, layers, document} = analysis;
+  const {mode, player, keyPositions, layers} = analysis;
   if (analysis.status === 'unavailable') {
     return {};
   }
@@ -34,9 +37,16 @@ export function createAnalysisSlots(analysis: SwingAnalysis): AnalysisSlots {
     sliderMarks: Object.values(keyPositions ?? {}).map(time => time.frameIndex),
     topControls: (
       <>
-        {isViewing && <TempoPill analysis={analysis} />}
+        {isViewing && (
+          <View style={styles.wrappingRow}>
+            <TempoPill analysis={analysis} />
+            {analysis.canEdit && layers.trace && (
+              <EditTraceChip analysis={analysis} />
+            )}
+          </View>
+        )}
         {isViewing && layers.powerPoint && (
-          <PowerPointLegend hasClubTrace={document.traces.clubHead !== null} />
+          <PowerPointLegend analysis={analysis} />
         )}
         {(mode === 'placingMarker' || mode === 'editingTrace') && (
           <TargetSwitch analysis={analysis} />

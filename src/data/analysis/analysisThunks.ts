@@ -2,6 +2,7 @@ import {
   loadVideoAnalysis,
   saveVideoAnalysis,
 } from 'data/analysis-files/analysisFileThunks';
+import {reportUnexpectedError} from 'data/media/reportUnexpectedError';
 import {resolveVideoFile} from 'data/media/resolveVideoFile';
 import type {AppStartListening, AppThunk, RootState} from 'data/store/types';
 import {videoAdded} from 'data/videos/videosSlice';
@@ -60,7 +61,7 @@ export function ensureAnalysis(
     } catch (error) {
       dispatch(detectionFailed(videoId));
       if (!isDeleted(getState(), reference)) {
-        services.crashReporter.reportError(error);
+        reportUnexpectedError(services.crashReporter, error);
       }
     }
   };

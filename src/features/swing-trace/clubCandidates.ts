@@ -1,8 +1,10 @@
 'worklet';
 
+import type {Point} from 'features/geometry/types';
+
 import {getAreaMean} from './areaSums';
 import type {Background} from './background';
-import {ACTIVITY_SIDE_PX, type Body} from './body';
+import {type Body} from './body';
 import type {Motion} from './motion';
 import {findPeaks, measureBlob, type Peak} from './peaks';
 import {measureRidges, type Ridges} from './ridges';
@@ -30,6 +32,9 @@ const MAX_SUPPORT_PX = 50;
 const NEAR_RADIUS_PX = 50;
 const FAR_RADIUS_PX = 145;
 const ON_SHAFT_DISTANCE_PX = 4;
+const SHADOW_DISTANCE_PX = 18;
+/** Below this distance under the body's centre, a candidate is near the ground. */
+const GROUND_DISTANCE_PX = 50;
 const LUMA_SCALE = 60;
 
 function detectClub({motion, ridges, body}: Scene, peak: Peak): Detection {
@@ -43,28 +48,55 @@ function detectClub({motion, ridges, body}: Scene, peak: Peak): Detection {
   };
 }
 
+function liesOnShaft(
+  point: Point,
+  shaft: Shaft,
+  maxDistancePx: number,
+): boolean {
+  const {along, across} = projectOnShaft(shaft, point);
+  return (
+    across < ON_SHAFT_DISTANCE_PX &&
+    along > ON_SHAFT_DISTANCE_PX &&
+    along < maxDistancePx
+  );
+}
+
 /** How convincingly a detection further out has its shaft through this one. */
 function measureCoverage(
   detection: Detection,
   detections: Detection[],
 ): number {
-  let coverage = 0;
-  for (const other of detections) {
-    if (other.radius > detection.radius) {
-      const {along, across} = projectOnShaft(other.shaft, detection);
-      if (
-        across < ON_SHAFT_DISTANCE_PX &&
-        along > ON_SHAFT_DISTANCE_PX &&
-        along < other.shaft.length + ON_SHAFT_DISTANCE_PX
-      ) {
-        coverage = Math.max(
-          coverage,
-          Math.min(3 * other.blob, 1) * other.reliability,
-        );
-      }
-    }
-  }
-  return coverage;
+  const coverages = detections
+    .filter(
+      other =>
+        other.radius > detection.radius &&
+        liesOnShaft(
+          detection,
+          other.shaft,
+          other.shaft.length + ON_SHAFT_DISTANCE_PX,
+        ),
+    )
+    .map(
+      other =>
+        Math.min(other.blob / detection.blob, 1) ** 2 * other.reliability,
+    );
+  return Math.max(0, ...coverages);
+}
+
+/** How much larger a blob just above it is. Near the ground, that is the club head over its shadow. */
+function measureOvershadowing(
+  detection: Detection,
+  detections: Detection[],
+): number {
+  const excesses = detections
+    .filter(
+      other =>
+        other.y < detection.y - ON_SHAFT_DISTANCE_PX &&
+        Math.hypot(other.x - detection.x, other.y - detection.y) <
+          SHADOW_DISTANCE_PX,
+    )
+    .map(other => other.blob - detection.blob);
+  return Math.max(0, ...excesses);
 }
 
 function measureFeatures(
@@ -91,23 +123,23 @@ function measureFeatures(
   const inward = projectOnShaft(shaft, body.center).along / (radius + 1);
   return {
     bias: 1,
-    response: detection.response,
     blob: detection.blob,
     fastBlob: getAreaMean(motion.fast, x, y, 4),
     movingSurround: 3 * getAreaMean(motion.moving, x, y, 22),
     foregroundSurround: 2 * getAreaMean(motion.foreground, x, y, 16),
     localActivity: 4 * getAreaMean(body.activity, x, y, 4),
-    activity:
-      getAreaMean(body.activity, x, y, ACTIVITY_SIDE_PX) / body.peakActivity,
     support,
     continuation,
     supportedContinuation: support * continuation,
     inwardShaft: reliability * inward,
+    shadowLikeness:
+      y > body.center.y + GROUND_DISTANCE_PX && brightness < 0
+        ? 3 * measureOvershadowing(detection, detections)
+        : 0,
     coverage: measureCoverage(detection, detections),
     nearness: Math.max(1 - radius / NEAR_RADIUS_PX, 0),
     farness: Math.max(radius - FAR_RADIUS_PX, 0) / 20,
     ballLikeness: (1 - reliability) * Math.min(Math.max(brightness, 0), 1),
-    radius: Math.min(radius / 100, 1.2),
   };
 }
 

@@ -10,13 +10,13 @@ const GAP_EXPONENT = 0.7;
 const STATIONARY_DISTANCE_PX = 1.5;
 const LUMA_SCALE = 60;
 
-const DISTANCE_COST = 2.45;
+const DISTANCE_COST = 2.13;
 /** Offsets `DISTANCE_COST` at first: clutter stays put, and a club does not. */
-const PROGRESS_REWARD = 0.35;
-const STATIONARY_COST = 0.7;
-const SKIPPED_KEYFRAME_COST = 0.26;
+const PROGRESS_REWARD = 0.32;
+const STATIONARY_COST = 0.97;
+const SKIPPED_KEYFRAME_COST = 0.38;
 const ROTATION_COST = 1.06;
-const LUMA_CHANGE_COST = 0.78;
+const LUMA_CHANGE_COST = 1.03;
 
 /**
  * The relative likelihood that the club head goes from one candidate to

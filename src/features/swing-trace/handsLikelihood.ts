@@ -120,11 +120,10 @@ function createClubScorer(
     const along = (x - origin.x) * direction.x + (y - origin.y) * direction.y;
     const across = (x - origin.x) * direction.y - (y - origin.y) * direction.x;
     const distance = Math.sqrt(along * along + across * across);
-    const excess = (distance - clubLengthPx) / TOLERANCE_PX;
     let score =
       weights.atClubHead * calculateBell(distance, TOLERANCE_PX) +
-      weights.atClubLength * calculateBell(excess, 1.2) +
-      weights.pastClubLength * (excess < 1 ? 0 : Math.min(excess - 1, 3));
+      weights.atClubLength *
+        calculateBell(distance - clubLengthPx, TOLERANCE_PX);
     if (
       along > 0 &&
       along < MAX_SHAFT_LENGTH_PX &&

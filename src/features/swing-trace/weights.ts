@@ -1,35 +1,32 @@
 /** The log-odds of a club head candidate is the weighted sum of its features. */
 export const CLUB_WEIGHTS = {
-  bias: 0.03,
-  /** The peak detector's response. */
-  response: 1.03,
+  bias: 0.2,
   /** Moving pixels at the candidate. */
-  blob: 4.16,
+  blob: 4.11,
   /** Pixels at the candidate that differ from both adjacent keyframes. */
   fastBlob: 3.38,
   /** Moving pixels around it: a club head is isolated. */
-  movingSurround: -2.3,
+  movingSurround: -2.71,
   /** Foreground around it. */
-  foregroundSurround: -1.36,
+  foregroundSurround: -1.22,
   /** How often this exact position moves. */
-  localActivity: -1.56,
-  /** How often the area around it moves. */
-  activity: -0.81,
+  localActivity: -1.76,
   /** Evidence for a shaft that starts here. */
-  support: 2.1,
+  support: 2.01,
   /** The shaft's line goes on past the candidate. */
-  continuation: -1.87,
-  supportedContinuation: -2.86,
+  continuation: -2.39,
+  supportedContinuation: -3.37,
   /** The shaft points at the body. */
-  inwardShaft: 0.7,
+  inwardShaft: 0.47,
   /** It lies on the shaft of a candidate further out. */
-  coverage: -1.52,
-  /** Its distance from the body's centre, and the two extremes of that. */
-  radius: 1.1,
-  nearness: -0.82,
-  farness: -1.62,
+  coverage: -1.09,
+  /** Unusually near to the body's centre, or far from it. */
+  nearness: -0.78,
+  farness: -1.38,
+  /** Dark, near the ground, and just under a larger blob. */
+  shadowLikeness: -1.49,
   /** Bright, with no shaft. */
-  ballLikeness: -0.42,
+  ballLikeness: -0.67,
 };
 
 /** The log-likelihood of the hands at a position, weighted in the same way. */
@@ -56,7 +53,6 @@ export const HANDS_WEIGHTS = {
   /** Distance from the club head, against the club's length. */
   atClubHead: -1.71,
   atClubLength: 2.02,
-  pastClubLength: -0.04,
 };
 
 export type ClubFeatures = typeof CLUB_WEIGHTS;

@@ -15,8 +15,9 @@ export const analysis = {
   saveFailed: 'Couldn’t save that change. Free up some space and try again.',
   correction: {
     open: '%{summary}. Adjust key positions',
-    title: 'Use this frame as',
-    hint: 'Step to the right frame first, then choose its position here.',
+    title: 'Key positions',
+    set: 'Set %{position} to this frame',
+    hint: 'To correct a position, step to the right frame first.',
     now: 'Now frame %{frame}',
     durations: 'Backswing %{backswing} s · Downswing %{downswing} s',
   },
@@ -27,14 +28,15 @@ export const analysis = {
   },
   targets: {label: 'What to trace', clubHead: 'Club head', hands: 'Hands'},
   trace: {
-    edit: 'Edit trace',
+    edit: 'Edit',
+    editLabel: 'Edit trace',
     place: {
       clubHead: 'Tap the club head on any frame',
       hands: 'Tap the hands on any frame',
     },
     lost: {
-      clubHead: 'Lost the club head here. Tap it to carry on',
-      hands: 'Lost the hands here. Tap them to carry on',
+      clubHead: 'Lost the club head here.\nTap it to carry on',
+      hands: 'Lost the hands here.\nTap them to carry on',
     },
     running: {clubHead: 'Tracing the club head…', hands: 'Tracing the hands…'},
     drag: 'Drag any point to correct it',
@@ -47,7 +49,8 @@ export const analysis = {
   ball: {
     notFound: 'No ball found',
     pointToIt: 'No ball found. Point to it',
-    wrongBall: 'Wrong ball?',
+    correct: 'Point to the ball',
+    correctDetail: 'If it was missed, or another ball was picked',
     place: 'Tap the ball before it is hit',
     running: 'Watching the ball…',
     didNotLeave: 'No ball leaves that spot. Zoom in and try again.',
