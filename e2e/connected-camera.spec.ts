@@ -1,4 +1,4 @@
-import {pressButton} from './support/app';
+import {pressButton, setDeniedPermissions} from './support/app';
 import {
   joinCamera,
   listVideos,
@@ -25,6 +25,20 @@ test('a scan finds the camera, and joining it shows the live view', async ({
   await expect(phone.getByTestId('live-picture')).toBeVisible({
     timeout: 60_000,
   });
+});
+
+test('denied local network access shows Open Settings instead of a scan result', async ({
+  phone,
+}) => {
+  await setDeniedPermissions(phone, ['localNetwork']);
+  await openCapture(phone);
+  await selectMode(phone, 'Camera');
+
+  await pressButton(phone, 'Find a camera');
+
+  await expect(
+    phone.getByRole('button', {name: 'Open Settings'}),
+  ).toBeVisible();
 });
 
 test('a malformed address is refused beside its field', async ({phone}) => {

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {openTab, pressButton, setDeniedPermissions} from '../support/app';
 import {
   joinCamera,
@@ -15,6 +16,15 @@ import {expect} from '../support/test';
 
 const fullScreen = {hasLandscape: true};
 
+/** The first rotation downloads the landscape footage, which outlasts a screenshot's delay. */
+async function loadLandscapeFootage(page: Page): Promise<void> {
+  const picture = page.getByTestId('phone-pane').locator('canvas');
+  await page.setViewportSize({width: 844, height: 390});
+  await expect(picture).toHaveAttribute('width', '960', {timeout: 60_000});
+  await page.setViewportSize({width: 390, height: 844});
+  await expect(picture).toHaveAttribute('width', '540', {timeout: 60_000});
+}
+
 test('capture with the phone', async ({phone}) => {
   await setDeniedPermissions(phone, ['camera', 'microphone']);
   await openTab(phone, 'Capture');
@@ -27,6 +37,7 @@ test('capture with the phone', async ({phone}) => {
   await expect(phone.getByText('Recording without sound')).toBeVisible({
     timeout: 60_000,
   });
+  await loadLandscapeFootage(phone);
   await captureState(phone, 'capture-idle', fullScreen);
 
   await recordFor(phone, 1);
@@ -35,9 +46,11 @@ test('capture with the phone', async ({phone}) => {
 
 test('auto-capture', async ({phone}) => {
   await openCapture(phone);
+  await loadLandscapeFootage(phone);
   await turnOnAutoCapture(phone);
   await rollBallIn(phone);
   await captureState(phone, 'capture-auto-ready', fullScreen);
+  await expect(phone.getByText('Ball found. Swing when ready')).toBeVisible();
 
   await phone.evaluate(() => window.preview.capture.hitBall());
   await waitForFirstClip(phone);
@@ -66,6 +79,7 @@ test('joining a connected camera', async ({phone, wifiCamera}) => {
 
 test('a live connected camera', async ({phone, wifiCamera}) => {
   await joinCamera(phone, wifiCamera, 'Both');
+  await loadLandscapeFootage(phone);
   await captureState(phone, 'capture-both-live', fullScreen);
   await selectMode(phone, 'Camera');
   await captureState(phone, 'capture-camera-live', fullScreen);

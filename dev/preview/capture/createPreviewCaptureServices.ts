@@ -1,5 +1,5 @@
+import type {Services} from 'services';
 import type {CaptureServices} from 'services/captureServices';
-import type {MediaServices} from 'services/mediaServices';
 import {createFakeCameraLink} from '../../fakes/camera/createFakeCameraLink';
 import {createFakeCameraRemote} from '../../fakes/camera/fakeCameraRemote';
 import type {PreviewContext} from '../previewContext';
@@ -11,7 +11,7 @@ import {openFetchSocket} from './openFetchSocket';
 
 export async function createPreviewCaptureServices(
   {deviceId, config}: PreviewContext,
-  {fileStore}: Pick<MediaServices, 'fileStore'>,
+  {fileStore, permissions}: Pick<Services, 'fileStore' | 'permissions'>,
 ) {
   const {cameraUrl} = config;
   const remote = createFakeCameraRemote(cameraUrl);
@@ -28,6 +28,8 @@ export async function createPreviewCaptureServices(
       cameraUrl,
       fileStore,
       openTcpSocket: openFetchSocket,
+      isLocalNetworkDenied: async () =>
+        (await permissions.checkPermission('localNetwork')) === 'denied',
     }),
   };
   const controls = {

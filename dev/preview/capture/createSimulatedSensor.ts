@@ -45,6 +45,7 @@ export function createSimulatedSensor(
     responseType: 'arraybuffer',
   });
   const timeline = createTeeTimeline(TEE_TIMING);
+  const jpegsByView: Partial<Record<TeeView, Uint8Array<ArrayBuffer>[]>> = {};
   let endActiveRecording: ((reason: RecordingEndReason) => void) | undefined;
 
   async function loadJpegs(view: TeeView): Promise<Uint8Array<ArrayBuffer>[]> {
@@ -70,7 +71,7 @@ export function createSimulatedSensor(
     timeline,
 
     async streamFrames(view, onImage, signal) {
-      const jpegs = await loadJpegs(view);
+      const jpegs = (jpegsByView[view] ??= await loadJpegs(view));
       let frame: {index: number; image: DecodedImage} | undefined;
       for (
         let timeMs = Date.now();

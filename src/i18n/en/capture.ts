@@ -93,7 +93,7 @@ export const capture = {
     noPicture: 'No live picture from this camera. You can still record.',
     guide: {
       title: 'Join the camera’s Wi-Fi',
-      turnOn: 'On the camera, open Connect and turn on Wi-Fi.',
+      turnOn: 'Turn on Wi-Fi in the camera’s Connect menu.',
       joinNetwork:
         'In your phone’s Wi-Fi settings, join the network shown on the camera.',
       stayConnected:

@@ -4,6 +4,7 @@ import {PermissionNotice} from 'components/PermissionNotice';
 import {Screen} from 'components/Screen';
 import {ScreenHeader} from 'components/ScreenHeader';
 import {t} from 'i18n';
+import {describeCameraStatus} from 'i18n/describeCameraStatus';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Video from 'lucide-react-native/icons/video';
 import {CameraStatusCard} from './CameraStatusCard';
@@ -14,7 +15,12 @@ import {WifiGuide} from './WifiGuide';
 export function ConnectedCameraScreen() {
   const viewModel = useConnectedCameraViewModel();
   const {status} = viewModel;
-  const header = <ScreenHeader title={t('capture.camera.title')} />;
+  const header = (
+    <ScreenHeader
+      title={t('capture.camera.title')}
+      subtitle={describeCameraStatus(status)}
+    />
+  );
 
   if (viewModel.isLocalNetworkDenied) {
     return (
@@ -57,7 +63,7 @@ export function ConnectedCameraScreen() {
         isJoining={isJoining}
         onJoin={viewModel.join}
       />
-      <CameraStatusCard status={status} />
+      {status.state !== 'disconnected' && <CameraStatusCard status={status} />}
       <FormTextField
         control={viewModel.form.control}
         name="address"

@@ -63,6 +63,13 @@ describe('with a scripted socket', () => {
     expect(sockets).toHaveLength(2);
   });
 
+  it('reopens a stream when the JavaScript thread falls 2 s behind', () => {
+    jest.setSystemTime(Date.now() + 2001);
+    jest.advanceTimersByTime(1500);
+
+    expect(sockets).toHaveLength(2);
+  });
+
   it('does not reopen after unsubscribing', () => {
     unsubscribe();
     jest.advanceTimersByTime(60_000);

@@ -8,6 +8,8 @@ import type {OpenTcpSocket} from 'services/tcp-socket/TcpSocket';
 
 const STALL_TIMEOUT_MS = 5000;
 const REOPEN_DELAY_MS = 1000;
+const LAG_CHECK_INTERVAL_MS = 500;
+const MAX_EVENT_LOOP_LAG_MS = 2000;
 
 type PreviewOptions = {
   address: CameraAddress;
@@ -16,7 +18,19 @@ type PreviewOptions = {
   onInterrupted(): void;
 };
 
-/** Streams the MJPEG preview, and reopens it whenever it ends or stalls. */
+function watchEventLoopLag(onLag: () => void): Unsubscribe {
+  let previousTickMs = Date.now();
+  const timer = setInterval(() => {
+    const lagMs = Date.now() - previousTickMs - LAG_CHECK_INTERVAL_MS;
+    previousTickMs = Date.now();
+    if (lagMs > MAX_EVENT_LOOP_LAG_MS) {
+      onLag();
+    }
+  }, LAG_CHECK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Streams the MJPEG preview, and reopens it whenever it ends, stalls or falls behind. */
 export function streamPreview(options: PreviewOptions): Unsubscribe {
   const {address, openTcpSocket, onImage, onInterrupted} = options;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -52,8 +66,12 @@ export function streamPreview(options: PreviewOptions): Unsubscribe {
         }
       },
     });
+    // The socket library decodes every chunk on the JavaScript thread and has no
+    // back-pressure, so a stream that outruns it would queue without limit.
+    const stopWatchingLag = watchEventLoopLag(reopenLater);
     closeStream = () => {
       isOpen = false;
+      stopWatchingLag();
       socket.close();
     };
     replaceTimer(reopenLater, STALL_TIMEOUT_MS);
