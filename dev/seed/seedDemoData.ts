@@ -10,6 +10,7 @@ import {
   type Schemas,
 } from './apiSession';
 import {demoCoach, demoLearner, rangeCoach} from './demoAccounts';
+import {seedReviews} from './seedReviews';
 import {DEMO_VIDEOS, getDemoVideoPaths, type DemoVideo} from './videos/catalog';
 
 async function publishVideo(
@@ -70,6 +71,7 @@ export async function seedDemoData(backend: Backend): Promise<void> {
   await coaches[0].http.post('/coach-links', {
     learnerCode: learner.user.learnerCode,
   });
+  await seedReviews({learner, coach: coaches[0]});
 
   // The library lists the newest video first.
   for (const [index, video] of [...DEMO_VIDEOS.entries()].reverse()) {

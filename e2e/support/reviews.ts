@@ -1,17 +1,11 @@
 import {expect, type Locator, type Page} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
 import {fixtures} from '../../dev/fixtures/fixtures';
-import {
-  uploadFile,
-  type ApiSession,
-  type Schemas,
-} from '../../dev/seed/apiSession';
+import type {ApiSession, Schemas} from '../../dev/seed/apiSession';
+import {submitReview, type CoachingPair} from '../../dev/seed/submitReview';
 import {getDemoVideoPaths} from '../../dev/seed/videos/catalog';
 import {drag, getPicturePoint, selectTool} from './analyser';
 import {navigate, openTab, pressButton, signIn} from './app';
 import {test as base} from './test';
-
-export type CoachingPair = {learner: ApiSession; coach: ApiSession};
 
 export const test = base.extend<{pair: CoachingPair}>({
   /** A learner and a coach with an active link. */
@@ -37,25 +31,15 @@ type SubmissionOptions = Partial<Schemas['ReviewSubmission']> & {
 };
 
 /** Creates a pending review through the API, of a frame-index fixture unless a demo video is named. */
-export async function createReview(
-  {learner, coach}: CoachingPair,
-  {demoVideoName, ...overrides}: SubmissionOptions = {},
+export function createReview(
+  pair: CoachingPair,
+  {demoVideoName, ...fields}: SubmissionOptions = {},
 ): Promise<string> {
   const demoPaths = getDemoVideoPaths(demoVideoName ?? 'driver-face-on');
-  const submission: Schemas['ReviewSubmission'] = {
-    id: randomUUID(),
-    videoId: randomUUID(),
-    coachId: coach.user.id,
-    uploadId: await uploadFile(
-      learner,
-      demoVideoName ? demoPaths.video : fixtures.portrait.path,
-    ),
-    thumbnailUploadId: await uploadFile(learner, demoPaths.thumbnail),
-    title: 'Driver, face-on',
-    ...overrides,
-  };
-  await learner.http.post('/reviews', submission);
-  return submission.id;
+  const paths = demoVideoName
+    ? demoPaths
+    : {...demoPaths, video: fixtures.portrait.path};
+  return submitReview(pair, paths, {title: 'Driver, face-on', ...fields});
 }
 
 export async function openReview(

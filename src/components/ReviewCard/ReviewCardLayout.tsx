@@ -9,8 +9,10 @@ import {formatRelativeTime} from 'i18n/format';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Film from 'lucide-react-native/icons/film';
 import type {ReactNode} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {styles} from './styles';
+
+const minWindowWidthForChevron = 360;
 
 type Props = {
   title: string;
@@ -35,6 +37,7 @@ export function ReviewCardLayout({
   footer,
   onPress,
 }: Props) {
+  const hasChevron = useWindowDimensions().width >= minWindowWidthForChevron;
   return (
     <View style={styles.item}>
       <Card testID="review-card">
@@ -67,7 +70,7 @@ export function ReviewCardLayout({
             </View>
             {badge}
           </View>
-          <Icon icon={ChevronRight} size={18} tone="muted" />
+          {hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
         </Touchable>
         {quote ? (
           <Text

@@ -1,5 +1,9 @@
 export const coaching = {
-  yearsPlaying: {one: '1 year playing', other: '%{count} years playing'},
+  yearsPlaying: {
+    zero: 'Learner',
+    one: '1 year playing',
+    other: '%{count} years playing',
+  },
   coachPage: {
     title: 'Coach',
     yearsCoaching: 'Years coaching',

@@ -111,7 +111,11 @@ export const reviews = {
     yourCoach: 'Your coach',
     findCoach: 'Find a coach',
     searchLabel: 'Coach’s name',
-    yearsCoaching: {one: '1 year coaching', other: '%{count} years coaching'},
+    yearsCoaching: {
+      zero: 'Coach',
+      one: '1 year coaching',
+      other: '%{count} years coaching',
+    },
     noCoachTitle: 'No coach found',
     noCoachMessage:
       'Check the spelling, or give your learner ID to your coach.',
