@@ -8,7 +8,7 @@ const hipLine: Schemas['Shape'] = {
   type: 'line',
   points: [
     {x: 0.43, y: 0.42},
-    {x: 0.43, y: 0.84},
+    {x: 0.43, y: 0.77},
   ],
   color: '#C0E048',
   strokeWidth: 3,
@@ -24,7 +24,7 @@ export async function seedReviews(pair: CoachingPair): Promise<void> {
     mutationId: randomUUID(),
     comment:
       'Your hips slide across this line going back. Turn inside it and the strike will follow.',
-    annotations: [{frameIndex: 0, timestampMs: 0, shapes: [hipLine]}],
+    annotations: [{frameIndex: 52, timestampMs: 1733.3, shapes: [hipLine]}],
   };
   await pair.coach.http.post(`/reviews/${reviewId}/complete`, completion);
 
