@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {createShot} from '../../dev/testing/sampleRecords';
 import {
   navigate,
   openTab,
@@ -14,7 +15,8 @@ import {
   openMonitorSearch,
   pairMonitor,
 } from '../support/monitor';
-import {expect, test} from '../support/test';
+import {createReview, openReview, test} from '../support/reviews';
+import {expect} from '../support/test';
 
 async function captureWithText(
   page: Page,
@@ -121,4 +123,14 @@ test('history', async ({phone}) => {
   await captureWithText(phone, 'Averages', 'shot-session-club');
   await pressButton(phone, 'Delete session');
   await captureWithText(phone, 'Delete this session?', 'shot-session-delete');
+});
+
+test('shot under a video', async ({phone, pair}) => {
+  const shot = createShot({club: '7-iron'});
+  await openReview(
+    phone,
+    pair.coach,
+    await createReview(pair, {shot, demoVideoName: 'iron-down-the-line'}),
+  );
+  await captureState(phone, 'review-with-shot', {hasLandscape: true});
 });

@@ -1,7 +1,7 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {openTab, pressButton} from './app';
 
-/** A 7 iron of 123 mph that carries 171 yd at sea level, and 184 yd at 5,280 ft. */
+/** A 7 iron of 123 mph that carries 171 yd at sea level, and 187 yd at 5,280 ft. */
 export const REFERENCE_SHOT = {
   ball: {
     speedMps: 54.99,
@@ -66,4 +66,13 @@ export async function chooseClub(page: Page, name: string): Promise<void> {
 
 export function getSessionCards(page: Page): Locator {
   return page.getByRole('button', {name: /Longest/i});
+}
+
+/** The app's storage is IndexedDB in the preview. A reload would abort a write that is still running. */
+export async function waitForStoredSession(page: Page): Promise<void> {
+  const readStorageJson = async () => {
+    const {origins} = await page.context().storageState({indexedDB: true});
+    return JSON.stringify(origins);
+  };
+  await expect.poll(readStorageJson).toContain('shotSessions/');
 }

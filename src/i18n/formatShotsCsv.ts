@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import {listClubs, listShots} from 'features/shots/historyFilter';
 import {convertMetric, METRICS, type Metric} from 'features/shots/shotMetrics';
 import type {Shot} from 'features/shots/types';
 import type {UnitSet} from 'features/shots/units';
@@ -8,8 +8,13 @@ import {formatClub, getUnitLabel} from './formatShots';
 
 const COLUMN_METRICS = Object.keys(METRICS) as Metric[];
 
+/** As `YYYY-MM-DD HH:mm:ss`. dayjs's `format` is too slow on Hermes to call for each shot. */
 function formatLocalTime(time: string): string {
-  return dayjs(time).format('YYYY-MM-DD HH:mm:ss');
+  const date = new Date(time);
+  const shiftedDate = new Date(
+    date.getTime() - date.getTimezoneOffset() * 60_000,
+  );
+  return shiftedDate.toISOString().slice(0, 19).replace('T', ' ');
 }
 
 function formatColumnName(metric: Metric, units: UnitSet): string {
@@ -40,12 +45,15 @@ export function formatShotsCsv(
     t('shots.club'),
     ...COLUMN_METRICS.map(metric => formatColumnName(metric, units)),
   ];
+  const clubNames = new Map(
+    listClubs(listShots(sessions)).map(club => [club, formatClub(club)]),
+  );
   const rows = sessions.flatMap(({startedAt, shots}) => {
     const sessionTime = formatLocalTime(startedAt);
     return shots.map(shot => [
       sessionTime,
       formatLocalTime(shot.recordedAt),
-      formatClub(shot.club),
+      clubNames.get(shot.club) ?? shot.club,
       ...COLUMN_METRICS.map(metric => getCellValue(metric, shot, units)),
     ]);
   });

@@ -18,9 +18,9 @@ export function ClubCarryRow({
   const toPercent = (distanceM: number) =>
     `${(100 * distanceM) / rangeM}%` as const;
   const details = [t('shots.shotCount', {count: shotCount})];
-  if (carry && carry.upperQuartileM > carry.lowerQuartileM) {
-    const low = formatReading('carry', carry.lowerQuartileM, units).numeral;
-    const high = formatReading('carry', carry.upperQuartileM, units).text;
+  if (carry && carry.highM > carry.lowM) {
+    const low = formatReading('carry', carry.lowM, units).numeral;
+    const high = formatReading('carry', carry.highM, units).text;
     details.push(t('shots.carry.spread', {low, high}));
   }
   return (
@@ -42,12 +42,13 @@ export function ClubCarryRow({
       <View style={styles.track}>
         {carry && (
           <>
+            <View style={[styles.fill, {width: toPercent(carry.medianM)}]} />
             <View
               style={[
                 styles.spread,
                 {
-                  left: toPercent(carry.lowerQuartileM),
-                  width: toPercent(carry.upperQuartileM - carry.lowerQuartileM),
+                  left: toPercent(carry.lowM),
+                  width: toPercent(carry.highM - carry.lowM),
                 },
               ]}
             />

@@ -9,8 +9,7 @@ import {styles} from './styles';
 /** Each club's typical carry and spread, on one scale. */
 export function ClubCarries({statistics}: {statistics: ClubStatistics[]}) {
   const rangeM =
-    Math.max(1, ...statistics.map(({carry}) => carry?.upperQuartileM ?? 0)) *
-    1.05;
+    Math.max(1, ...statistics.map(({carry}) => carry?.highM ?? 0)) * 1.05;
   return (
     <View style={styles.container}>
       <Text role="heading" variant="label" tone="muted">

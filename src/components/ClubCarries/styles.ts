@@ -18,6 +18,11 @@ export const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
   },
+  fill: {
+    height: TRACK_HEIGHT,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brandOutline,
+  },
   spread: {
     position: 'absolute',
     height: TRACK_HEIGHT,

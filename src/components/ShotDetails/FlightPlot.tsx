@@ -1,4 +1,5 @@
 import {PlotLabel} from 'components/PlotLabel';
+import {Text} from 'components/Text';
 import type {FlightPoint} from 'features/ball-flight/simulateFlight';
 import {createScale, listTicks} from 'features/shots/plotAxis';
 import {convertFromSi, convertToSi, type Unit} from 'features/shots/units';
@@ -119,11 +120,12 @@ function FlightGraphics({
   );
 }
 
-export function FlightPlot(props: Props) {
+export function FlightPlot({
+  emptyMessage,
+  ...props
+}: Props & {emptyMessage: string | null}) {
   const [size, onLayout] = useLayoutSize();
-  const label = t(
-    props.path.length > 0 ? 'shots.card.flight' : 'shots.card.noFlight',
-  );
+  const label = emptyMessage ?? t('shots.card.flight');
   return (
     <View
       accessible
@@ -132,6 +134,15 @@ export function FlightPlot(props: Props) {
       onLayout={onLayout}
       style={styles.plot}>
       {size && <FlightGraphics {...props} width={size.width} />}
+      {emptyMessage && (
+        <Text
+          variant="detail"
+          tone="muted"
+          isCentered
+          style={styles.emptyMessage}>
+          {emptyMessage}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,3 +1,5 @@
+import {isPutter} from 'features/shots/shotFlight';
+import type {Shot} from 'features/shots/types';
 import type {UnitSet} from 'features/shots/units';
 import {t} from 'i18n';
 import {formatDeviation} from 'i18n/formatShots';
@@ -26,6 +28,17 @@ export function describeTargetDeviation(
         ? 'success'
         : 'warning',
   };
+}
+
+/** Returns null if the shot has a flight. */
+export function describeMissingFlight(shot: Shot | undefined): string | null {
+  if (!shot) {
+    return t('shots.card.noShot');
+  }
+  if (shot.carryM !== null) {
+    return null;
+  }
+  return t(isPutter(shot.club) ? 'shots.card.putt' : 'shots.card.noFlight');
 }
 
 export function describeLateralOffset(

@@ -13,6 +13,7 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {
   describeLateralOffset,
+  describeMissingFlight,
   describeTargetDeviation,
 } from './describeLanding';
 import {FlightPlot} from './FlightPlot';
@@ -89,8 +90,9 @@ export function ShotDetails({
           </View>
         </View>
         <FlightPlot
+          emptyMessage={describeMissingFlight(shot)}
           path={path}
-          earlierPaths={earlierPaths}
+          earlierPaths={path.length > 0 ? earlierPaths : []}
           targetDistanceM={targetDistanceM}
           unit={units.distance}
         />

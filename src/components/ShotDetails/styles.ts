@@ -15,4 +15,5 @@ export const styles = StyleSheet.create({
   total: {alignItems: 'flex-end'},
   remark: {textAlign: 'right'},
   plot: {height: PLOT_HEIGHT},
+  emptyMessage: {position: 'absolute', top: spacing.md, left: 0, right: 0},
 });

@@ -20,7 +20,12 @@ import {
 import {registerMonitorListeners} from './monitorListeners';
 import {selectLiveSession, selectSavedSessions} from './monitorSelectors';
 import {selectPairedDevice} from './monitorSlice';
-import {changeShotClub, deleteShot, endSession} from './shotThunks';
+import {
+  changeShotClub,
+  deleteSession,
+  deleteShot,
+  endSession,
+} from './shotThunks';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -211,6 +216,21 @@ describe('the live session', () => {
     expect(
       selectSavedSessions(getState()).map(session => session.shots.length),
     ).toEqual([2000]);
+  });
+
+  it('is gone from storage as soon as its deletion resolves', async () => {
+    const storage = createMemoryKeyValueStorage();
+    const app = await launchApp(storage);
+    await app.pair();
+    app.monitor.hitShot('7-iron');
+    await advanceTime(1000);
+    const {id} = app.getLiveSession();
+
+    await app.dispatch(deleteSession(id));
+
+    expect(await storage.getAllKeys()).not.toContainEqual(
+      expect.stringContaining(id),
+    );
   });
 
   it('is deleted with its last shot', async () => {

@@ -32,8 +32,7 @@ function canAppendShot(session: ShotSession): boolean {
   );
 }
 
-/** Moves a session to the history, and queues its backup. */
-export function endSession(session: ShotSession): AppThunk {
+function markEnded(session: ShotSession): AppThunk {
   // The phone's clock can be set back during a session, and the end must not precede the start.
   const endedAtMs = Math.max(
     Date.parse(session.startedAt),
@@ -45,9 +44,25 @@ export function endSession(session: ShotSession): AppThunk {
   });
 }
 
+/** Moves a session to the history and queues its backup. Resolves once both are on disk. */
+export function endSession(session: ShotSession): AppThunk<Promise<void>> {
+  return (dispatch, _getState, {flushStorage}) => {
+    dispatch(markEnded(session));
+    return flushStorage();
+  };
+}
+
+/** Resolves once the deletion is on disk, so that a crash cannot bring the session back. */
+export function deleteSession(sessionId: string): AppThunk<Promise<void>> {
+  return (dispatch, _getState, {flushStorage}) => {
+    dispatch(deleteShotSession(sessionId));
+    return flushStorage();
+  };
+}
+
 /** Appends to the live session. One that is full, or from an earlier visit, is saved and replaced. */
 export function recordShot(measurements: ShotMeasurements): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, {flushStorage}) => {
     const recordedAt = new Date().toISOString();
     const shot = createShot(
       {id: createUuid(), recordedAt},
@@ -59,7 +74,7 @@ export function recordShot(measurements: ShotMeasurements): AppThunk {
       dispatch(saveShotSession({...session, shots: [...session.shots, shot]}));
     } else {
       if (session) {
-        dispatch(endSession(session));
+        dispatch(markEnded(session));
       }
       dispatch(
         saveShotSession({
@@ -71,6 +86,8 @@ export function recordShot(measurements: ShotMeasurements): AppThunk {
       );
     }
     dispatch(attachShotsToClips());
+    // A shot cannot be entered again, so it is written at once. StorageNotice shows a failure.
+    flushStorage().catch(() => undefined);
   };
 }
 

@@ -5,9 +5,10 @@ import {
   type Vector,
 } from './aerodynamics';
 
-const STEP_S = 0.01;
+/** A smaller step changes the carry by less than 0.01 m. */
+const STEP_S = 0.02;
 /** The path keeps one point for each 0.1 s. */
-const STEPS_PER_PATH_POINT = 10;
+const STEPS_PER_PATH_POINT = 5;
 const MAX_STEP_COUNT = 30 / STEP_S;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const RADIANS_PER_SECOND_PER_RPM = Math.PI / 30;

@@ -58,6 +58,11 @@ export function filterSessions<Filtered extends Session>(
     .filter(({shots}) => shots.length > 0);
 }
 
+export function listShots(sessions: readonly Session[]): Shot[] {
+  // On Hermes, `concat` is several times faster than `flatMap`.
+  return ([] as Shot[]).concat(...sessions.map(session => session.shots));
+}
+
 /** The distinct clubs, longest first. */
 export function listClubs(shots: readonly Pick<Shot, 'club'>[]): string[] {
   return Array.from(new Set(shots.map(shot => shot.club))).sort(compareClubs);
@@ -65,7 +70,10 @@ export function listClubs(shots: readonly Pick<Shot, 'club'>[]): string[] {
 
 /** The distinct months, in the order of `sessions`. */
 export function listMonths(sessions: readonly Session[]): string[] {
-  return Array.from(
-    new Set(sessions.map(({startedAt}) => dayjs(startedAt).format('YYYY-MM'))),
-  );
+  // dayjs's `format` is too slow on Hermes to call for each session.
+  const months = sessions.map(({startedAt}) => {
+    const date = new Date(startedAt);
+    return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, '0')}`;
+  });
+  return Array.from(new Set(months));
 }

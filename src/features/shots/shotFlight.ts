@@ -18,7 +18,7 @@ const NO_DISTANCES: ShotDistances = {
   lateralOffsetM: null,
 };
 
-function isPutter(club: string): boolean {
+export function isPutter(club: string): boolean {
   return club === 'putter';
 }
 

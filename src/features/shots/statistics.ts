@@ -2,11 +2,14 @@ import {compareClubs} from './clubs';
 import {METRICS, type Metric} from './shotMetrics';
 import type {Shot} from './types';
 
-/** The median is the typical carry, so that one mishit does not move it. */
+/**
+ * The median is the typical carry, so that one mishit does not move it. The
+ * spread is from the 10th to the 90th percentile.
+ */
 export type CarryDistribution = {
-  lowerQuartileM: number;
+  lowM: number;
   medianM: number;
-  upperQuartileM: number;
+  highM: number;
 };
 
 export type ClubStatistics = {
@@ -41,7 +44,10 @@ export function findMaximum(
     : values.reduce((maximum, value) => Math.max(maximum, value));
 }
 
-function calculateQuantile(sortedValues: number[], fraction: number): number {
+function calculateQuantile(
+  sortedValues: Float64Array,
+  fraction: number,
+): number {
   const position = (sortedValues.length - 1) * fraction;
   const lower = sortedValues[Math.floor(position)];
   const upper = sortedValues[Math.ceil(position)];
@@ -49,16 +55,15 @@ function calculateQuantile(sortedValues: number[], fraction: number): number {
 }
 
 function describeCarry(shots: readonly Shot[]): CarryDistribution | null {
-  const carriesM = listValues(shots, 'carry').sort(
-    (first, second) => first - second,
-  );
+  // A typed array sorts numbers without a comparator, which is slow on Hermes.
+  const carriesM = new Float64Array(listValues(shots, 'carry')).sort();
   if (carriesM.length === 0) {
     return null;
   }
   return {
-    lowerQuartileM: calculateQuantile(carriesM, 0.25),
+    lowM: calculateQuantile(carriesM, 0.1),
     medianM: calculateQuantile(carriesM, 0.5),
-    upperQuartileM: calculateQuantile(carriesM, 0.75),
+    highM: calculateQuantile(carriesM, 0.9),
   };
 }
 

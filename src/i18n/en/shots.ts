@@ -55,11 +55,13 @@ export const shots = {
     pastTarget: '%{distance} past target',
     shortOfTarget: '%{distance} short of target',
     onTarget: 'On target',
-    left: '%{distance} left',
-    right: '%{distance} right',
+    left: '%{distance} left of line',
+    right: '%{distance} right of line',
     onLine: 'On line',
     flight: 'Ball flight, seen from the side',
-    noFlight: 'No flight for this shot',
+    noFlight: 'Not enough was measured to show the flight',
+    noShot: 'Your ball flight appears here',
+    putt: 'A putt has no flight',
   },
   shot: {
     title: 'Shot %{number} · %{club}',
@@ -74,7 +76,7 @@ export const shots = {
   live: {
     history: 'History',
     settings: 'Monitor settings',
-    emptyTitle: 'See the numbers behind each shot',
+    emptyTitle: 'Know your numbers',
     emptyMessage:
       'Pair a Garmin Approach R10 for carry, launch and spin as you practise.',
     pair: 'Pair a launch monitor',
@@ -172,7 +174,6 @@ export const shots = {
       'Switch on your Approach R10. The first time, hold its power button until the light blinks blue.',
     nearby: 'Monitors nearby',
     pair: 'Pair',
-    paired: '%{device} is paired',
     nothingFoundTitle: 'No monitor found',
     searchAgain: 'Search again',
     status: 'Status',
@@ -228,7 +229,7 @@ export const shots = {
   carry: {
     title: 'Typical carry',
     spread: '%{low}–%{high}',
-    note: 'The dot is your median carry. Half of your shots land within the bar.',
+    note: 'The dot is your median carry. 8 in 10 of your shots land in the bright range around it.',
   },
   session: {
     goneTitle: 'This session was deleted',

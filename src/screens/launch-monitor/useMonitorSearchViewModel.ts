@@ -1,8 +1,6 @@
-import {showToast} from 'components/Toast';
 import {useAppDispatch} from 'data/hooks';
 import {pairMonitor} from 'data/monitor/connectionThunks';
 import {findProblem, type MonitorProblem} from 'hooks/monitor/describeMonitor';
-import {t} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {MonitorDevice} from 'services/monitor-link/MonitorLink';
@@ -65,7 +63,6 @@ export function useMonitorSearchViewModel() {
     setIsSearching(false);
     setPairingDeviceId(device.id);
     if (await dispatch(pairMonitor(device))) {
-      showToast('success', t('shots.pairing.paired', {device: device.name}));
       if (navigation.isFocused()) {
         navigation.goBack();
       }

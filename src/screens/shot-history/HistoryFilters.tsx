@@ -5,6 +5,7 @@ import dayjs from 'dayjs';
 import {
   listClubs,
   listMonths,
+  listShots,
   type HistoryFilter,
   type Period,
 } from 'features/shots/historyFilter';
@@ -53,7 +54,7 @@ export function HistoryFilters({sessions, filter, onChange}: Props) {
   );
   const periods = useMemo(() => listPeriods(sessions), [sessions]);
   const clubs = useMemo(
-    () => [null, ...listClubs(sessions.flatMap(session => session.shots))],
+    () => [null, ...listClubs(listShots(sessions))],
     [sessions],
   );
   const periodLabel = formatPeriod(filter.period);

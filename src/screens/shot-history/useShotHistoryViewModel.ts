@@ -1,7 +1,11 @@
 import {useAppSelector} from 'data/hooks';
 import {selectSavedSessions} from 'data/monitor/monitorSelectors';
 import {selectUserId} from 'data/session/sessionSelectors';
-import {filterSessions, NO_FILTER} from 'features/shots/historyFilter';
+import {
+  filterSessions,
+  listShots,
+  NO_FILTER,
+} from 'features/shots/historyFilter';
 import {calculateClubStatistics} from 'features/shots/statistics';
 import {useShotExport} from 'hooks/monitor/useShotExport';
 import {usePullChanges} from 'hooks/usePullChanges';
@@ -24,9 +28,7 @@ export function useShotHistoryViewModel() {
   );
   const clubStatistics = useMemo(
     () =>
-      view === 'clubs'
-        ? calculateClubStatistics(sessions.flatMap(session => session.shots))
-        : [],
+      view === 'clubs' ? calculateClubStatistics(listShots(sessions)) : [],
     [sessions, view],
   );
 

@@ -11,7 +11,7 @@ import {colors} from 'theme';
 
 const AXIS_WIDTH = 46;
 const AXIS_HEIGHT = 22;
-const MARGIN = 10;
+const MARGIN = 16;
 
 type Props = {
   landings: Landing[];

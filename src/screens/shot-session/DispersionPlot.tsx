@@ -10,7 +10,7 @@ import {colors} from 'theme';
 import {DispersionGraphics} from './DispersionGraphics';
 import {styles} from './styles';
 
-/** Clubs that share a colour are five apart in length, so their landing areas do not overlap. */
+/** The colours repeat after five clubs, whose landing areas are far apart. */
 const CLUB_COLORS = [
   colors.trace,
   colors.info,

@@ -1,12 +1,13 @@
 import {showToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {deleteSession} from 'data/monitor/shotThunks';
 import {selectQueue} from 'data/outbox/outboxSelectors';
-import {deleteShotSession} from 'data/shot-sessions/shotSessionThunks';
 import type {ShotSession} from 'data/shot-sessions/shotSessionsSlice';
 import {filterShots, listClubs} from 'features/shots/historyFilter';
 import {calculateClubStatistics} from 'features/shots/statistics';
 import {useShotExport} from 'hooks/monitor/useShotExport';
 import {t} from 'i18n';
+import {getErrorMessage} from 'i18n/getErrorMessage';
 import {useStackNavigation} from 'navigation/hooks';
 import {useMemo, useState} from 'react';
 
@@ -45,8 +46,10 @@ export function useShotSessionViewModel(
     setIsConfirmingDelete,
     deleteSession() {
       navigation.goBack();
-      dispatch(deleteShotSession(session.id));
-      showToast('success', t('shots.session.deleted'));
+      dispatch(deleteSession(session.id)).then(
+        () => showToast('success', t('shots.session.deleted')),
+        error => showToast('error', getErrorMessage(error)),
+      );
     },
   };
 }

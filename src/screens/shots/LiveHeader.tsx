@@ -8,14 +8,23 @@ import {t} from 'i18n';
 import {formatClub} from 'i18n/formatShots';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {styles} from './styles';
 import type {ShotsViewModel} from './useShotsViewModel';
+
+/** Below this width the chips share a line only without the device's name. */
+const MIN_DEVICE_NAME_WIDTH = 360;
 
 export function LiveHeader({viewModel}: {viewModel: ShotsViewModel}) {
   const {device, status, notice, params, session} = viewModel;
   const {label: statusLabel, tone} = describeStatus(status);
   const club = formatClub(params.club);
+  const {width, fontScale} = useWindowDimensions();
+  const monitorLabel = device
+    ? t('shots.status.chip', {device: device.name, status: statusLabel})
+    : t('shots.live.pair');
+  const isLabelShortened =
+    device !== null && width / fontScale < MIN_DEVICE_NAME_WIDTH;
   return (
     <View style={styles.header}>
       <View style={styles.chips}>
@@ -23,14 +32,8 @@ export function LiveHeader({viewModel}: {viewModel: ShotsViewModel}) {
           variant="menu"
           icon={Bluetooth}
           iconTone={tone}
-          label={
-            device
-              ? t('shots.status.chip', {
-                  device: device.name,
-                  status: statusLabel,
-                })
-              : t('shots.live.pair')
-          }
+          label={isLabelShortened ? statusLabel : monitorLabel}
+          accessibilityLabel={monitorLabel}
           onPress={viewModel.openMonitor}
         />
         <Chip

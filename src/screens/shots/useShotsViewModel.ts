@@ -14,6 +14,7 @@ import {filterShots} from 'features/shots/historyFilter';
 import {useMonitorConnection} from 'hooks/monitor/useMonitorConnection';
 import {useKeepAwake} from 'hooks/useKeepAwake';
 import {t} from 'i18n';
+import {getErrorMessage} from 'i18n/getErrorMessage';
 import {useStackNavigation} from 'navigation/hooks';
 import {useMemo, useState} from 'react';
 
@@ -64,10 +65,12 @@ export function useShotsViewModel() {
     selectClub: (club: string) => dispatch(updateMonitorParams({club})),
     saveSession() {
       if (session) {
-        dispatch(endSession(session));
-        showToast(
-          'success',
-          t(session.ownerId ? 'shots.live.saved' : 'shots.live.savedOnPhone'),
+        const message = t(
+          session.ownerId ? 'shots.live.saved' : 'shots.live.savedOnPhone',
+        );
+        dispatch(endSession(session)).then(
+          () => showToast('success', message),
+          error => showToast('error', getErrorMessage(error)),
         );
       }
     },
