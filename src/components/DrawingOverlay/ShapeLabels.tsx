@@ -11,6 +11,8 @@ import {memo} from 'react';
 import {Rect, Text} from 'react-native-svg';
 import {colors, fonts} from 'theme';
 
+/** The fallback serves a rasteriser that cannot load the app's fonts. */
+const FONT_FAMILY = `${fonts.extraBold}, sans-serif`;
 const ANGLE_FONT_SIZE = 14;
 const HOUR_FONT_SIZE = 11;
 /** From the center of Nunito's numerals to their baseline, in ems. */
@@ -40,7 +42,7 @@ export const ShapeLabels = memo(function ShapeLabels({
       x={center.x}
       y={center.y + fontSize * unitScale * BASELINE_OFFSET_EM}
       fill={shape.color}
-      fontFamily={fonts.extraBold}
+      fontFamily={FONT_FAMILY}
       fontSize={fontSize * unitScale}
       textAnchor="middle">
       {text}

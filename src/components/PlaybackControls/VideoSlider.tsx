@@ -17,7 +17,7 @@ export function VideoSlider({player}: {player: Player}) {
   return (
     <Slider
       tapToSeek
-      aria-label={t('analyser.playback.slider')}
+      accessibilityLabel={t('analyser.playback.slider')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round((frameIndex / lastFrameIndex) * 100)}

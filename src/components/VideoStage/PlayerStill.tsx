@@ -2,7 +2,8 @@ import type {VideoFile} from 'features/media/videoFile';
 import type {Player} from 'features/playback/types';
 import {useFrameStill} from 'hooks/useFrameStill';
 import {usePlayerState} from 'hooks/usePlayerState';
-import {Image} from 'react-native';
+import {useState} from 'react';
+import {Image, View} from 'react-native';
 import {styles} from './styles';
 
 const STILL_SIDE_PX = 1280;
@@ -13,16 +14,24 @@ type Props = {video: VideoFile; player: Player; isMirrored: boolean};
 export function PlayerStill({video, player, isMirrored}: Props) {
   const frameIndex = usePlayerState(player, state => state.frameIndex);
   const still = useFrameStill(video, frameIndex, STILL_SIDE_PX);
+  // An Image is blank while its source loads, so the previous still stays under the new one.
+  const [loadedUri, setLoadedUri] = useState<string>();
+  const uris = still ? [...new Set([loadedUri ?? still.uri, still.uri])] : [];
   return (
-    still && (
-      <Image
-        testID="frame-still"
-        source={{uri: still.uri}}
-        fadeDuration={0}
-        resizeMethod="scale"
-        resizeMode="stretch"
-        style={[styles.still, isMirrored && styles.mirrored]}
-      />
-    )
+    <View
+      testID="frame-still"
+      style={[styles.fill, isMirrored && styles.mirrored]}>
+      {uris.map(uri => (
+        <Image
+          key={uri}
+          source={{uri}}
+          fadeDuration={0}
+          resizeMethod="scale"
+          resizeMode="stretch"
+          onLoad={() => setLoadedUri(uri)}
+          style={styles.still}
+        />
+      ))}
+    </View>
   );
 }

@@ -17,6 +17,8 @@ export const WHOLE_PICTURE: Framing = {center: {x: 0.5, y: 0.5}, scale: 1};
 
 /** The room that a swing needs, in golfer heights. */
 const SWING_SIZE: Size = {width: 1.5, height: 1.7};
+/** A subject's center is near the chest. The middle of the swing is this far below, in golfer heights. */
+const SWING_CENTER_OFFSET = 0.07;
 /** The framing is tightened by up to this factor if that removes the letterbox. */
 const MAX_FILL_RATIO = 1.25;
 
@@ -64,5 +66,9 @@ export function frameSubject(
     fillScale <= swingScale * MAX_FILL_RATIO
       ? Math.max(fillScale, swingScale)
       : swingScale;
-  return {center: subject.center, scale: clamp(scale, 1, MAX_ZOOM_SCALE)};
+  const y = subject.center.y + subject.height * SWING_CENTER_OFFSET;
+  return {
+    center: {x: subject.center.x, y},
+    scale: clamp(scale, 1, MAX_ZOOM_SCALE),
+  };
 }

@@ -17,7 +17,7 @@ export function GhostOpacitySlider({opacity, onChange}: Props) {
       </Text>
       <Slider
         tapToSeek
-        aria-label={t('analyser.compare.ghostOpacityLabel')}
+        accessibilityLabel={t('analyser.compare.ghostOpacityLabel')}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percentage}
