@@ -3,8 +3,11 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 
 import {fixtures} from '../dev/fixtures/fixtures';
-import {generateFile} from '../dev/testing/media/contractSupport';
-import {expectFrame, importReference} from './support/analyser';
+import {
+  generateFile,
+  trimWithEditList,
+} from '../dev/testing/media/contractSupport';
+import {expectFrame, getRuler, importReference} from './support/analyser';
 import {navigate, openTab, pressButton, signIn} from './support/app';
 import {chooseVideoAction, listMediaFiles, setDiskFull} from './support/media';
 import {getPreviewMediaServices} from './support/previewMediaServices';
@@ -22,6 +25,13 @@ function writeInputFile(fileName: string, content: Uint8Array | string) {
   const filePath = test.info().outputPath(fileName);
   writeFileSync(filePath, content);
   return filePath;
+}
+
+/** The Library's cards, which stay mounted behind this tab, have no menu. */
+function getOwnCards(page: Page) {
+  return page
+    .getByTestId('video-card')
+    .filter({has: page.getByRole('button', {name: /^Options for/})});
 }
 
 async function restartOnMyVideos(page: Page) {
@@ -49,9 +59,25 @@ test('an imported video is still there, and plays, after a restart', async ({
 
   await restartOnMyVideos(phone);
 
-  await expect(phone.getByTestId('video-card')).toContainText('On this phone');
+  await expect(getOwnCards(phone)).toContainText('On this phone');
   await getVideoCard(phone, title).click();
   await expectFrame(phone, 0);
+});
+
+test('a video that was trimmed on a phone steps through its visible frames only', async ({
+  phone,
+}) => {
+  const filePath = writeInputFile(
+    'trimmed.mp4',
+    trimWithEditList(fixtures.portrait),
+  );
+  const video = await importReference(phone, filePath);
+
+  await navigate(phone, 'Analyser', {video, frameIndex: 1});
+  await expectFrame(phone, 38);
+  await pressButton(phone, 'Previous frame');
+  await expectFrame(phone, 37);
+  await expect(getRuler(phone)).toHaveAttribute('aria-valuemax', '29');
 });
 
 test('each bad file gets its reason and leaves nothing behind', async ({
@@ -126,9 +152,7 @@ test('the filters follow a changed category and the source', async ({
   await expect(phone.getByRole('dialog')).toBeHidden();
 
   await phone.getByRole('radio', {name: 'Putting'}).last().click();
-  await expect(
-    phone.getByTestId('video-card').filter({visible: true}),
-  ).toHaveText([new RegExp(title)]);
+  await expect(getOwnCards(phone)).toHaveText([new RegExp(title)]);
 
   await pressButton(phone, 'All sources');
   await phone.getByRole('radio', {name: 'Clips'}).click();
@@ -172,7 +196,7 @@ test('a backed-up video plays on a second phone', async ({
   await signIn(phone, account);
   await importVideo(phone, fixtures.landscape.path);
   await chooseVideoAction(phone, title, 'Back up');
-  await expect(phone.getByTestId('video-card')).toContainText('Backed up');
+  await expect(getOwnCards(phone)).toContainText('Backed up');
 
   const secondPhone = await openPhone();
   await signIn(secondPhone, account);

@@ -68,6 +68,7 @@ test('Clip states', async ({phone}) => {
     phone.getByRole('slider', {name: 'Clip start'}),
   );
   await drag(phone, handle, offsetPoint(handle, 110, 0));
+  await expect(phone.getByTestId('clip-thumbnail')).toHaveCount(8);
   await captureState(phone, 'clip', {hasLandscape: true});
 
   await throttleCpu(phone, 6);

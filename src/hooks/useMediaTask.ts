@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 
 import type {TaskSheetProps} from 'components/TaskSheet';
 import {showToast} from 'components/Toast';
@@ -19,9 +19,19 @@ export function useMediaTask() {
   const [sheet, setSheet] = useState({isVisible: false, title: ''});
   const [fraction, setFraction] = useState<number>();
   const activeController = useRef<AbortController>(undefined);
+  const sheetHidden = useRef(Promise.resolve());
   const resolveHidden = useRef(() => {});
   useKeepAwake(sheet.isVisible);
   useEffect(() => () => activeController.current?.abort(), []);
+
+  // A task can end before React has rendered the sheet, which then never reports being hidden.
+  useLayoutEffect(() => {
+    if (sheet.isVisible) {
+      sheetHidden.current = new Promise(
+        resolve => (resolveHidden.current = resolve),
+      );
+    }
+  }, [sheet.isVisible]);
 
   function reportFailure(error: unknown) {
     if (!isCancellation(error)) {
@@ -44,11 +54,10 @@ export function useMediaTask() {
     const controller = new AbortController();
     activeController.current = controller;
     setFraction(undefined);
-    let sheetHidden: Promise<void> | undefined;
-    const timer = setTimeout(() => {
-      sheetHidden = new Promise(resolve => (resolveHidden.current = resolve));
-      setSheet({isVisible: true, title});
-    }, SHEET_DELAY_MS);
+    const timer = setTimeout(
+      () => setSheet({isVisible: true, title}),
+      SHEET_DELAY_MS,
+    );
 
     try {
       return await task({
@@ -62,7 +71,7 @@ export function useMediaTask() {
     } finally {
       clearTimeout(timer);
       setSheet({isVisible: false, title});
-      await sheetHidden;
+      await sheetHidden.current;
       activeController.current = undefined;
     }
   }

@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 
-import {getTimeInsideFrameMs} from 'features/media/containerTime';
 import {MediaError, UnsupportedCodecError} from 'features/media/mediaError';
 import type {FileStore} from 'services/file-store/FileStore';
 import type {
@@ -8,9 +7,7 @@ import type {
   VideoSurfaceProps,
 } from 'services/video-surface/VideoSurface';
 
-const SEEK_TIMEOUT_MS = 5000;
-/** A seek that stays on the displayed frame presents no new one. */
-const PRESENTATION_TIMEOUT_MS = 100;
+import {readCurrentFrameTimeMs, showFrame} from './showFrame';
 
 const style = {
   position: 'absolute',
@@ -20,32 +17,21 @@ const style = {
   pointerEvents: 'none',
 } as const;
 
-const wait = (durationMs: number) =>
-  new Promise(resolve => setTimeout(resolve, durationMs));
-
-async function seek(element: HTMLVideoElement, timeMs: number) {
-  const presented = new Promise(resolve =>
-    element.requestVideoFrameCallback(resolve),
-  );
-  const seeked = new Promise(resolve =>
-    element.addEventListener('seeked', resolve, {once: true}),
-  );
-  element.currentTime = timeMs / 1000;
-  await Promise.race([seeked, wait(SEEK_TIMEOUT_MS)]);
-  await Promise.race([presented, wait(PRESENTATION_TIMEOUT_MS)]);
-}
-
 export function createBrowserVideoSurface(fileStore: FileStore): VideoSurface {
   return function BrowserVideoSurface(props: VideoSurfaceProps) {
     const {ref, video, isMuted, onReady, onEnd, onError, testID} = props;
     const elementRef = useRef<HTMLVideoElement>(null);
+    // Chromium moves the first frame of an edit list to 0, so `video.startOffsetMs` does not apply.
+    const startOffsetMs = useRef(0);
 
     useImperativeHandle(ref, () => ({
       async seekToFrame(frameIndex) {
         if (elementRef.current) {
-          await seek(
+          await showFrame(
             elementRef.current,
-            getTimeInsideFrameMs(video, frameIndex),
+            video.frameTable,
+            startOffsetMs.current,
+            frameIndex,
           );
         }
       },
@@ -60,7 +46,7 @@ export function createBrowserVideoSurface(fileStore: FileStore): VideoSurface {
     }));
 
     const reportFrame = useEffectEvent((mediaTime: number) =>
-      props.onProgress?.(mediaTime * 1000 - video.startOffsetMs),
+      props.onProgress?.(mediaTime * 1000 - startOffsetMs.current),
     );
     useEffect(() => {
       const element = elementRef.current;
@@ -78,10 +64,14 @@ export function createBrowserVideoSurface(fileStore: FileStore): VideoSurface {
     }, []);
 
     // With an undecodable picture, Chromium plays the sound alone and reports no error.
-    const handleLoadedData = () =>
-      elementRef.current?.videoWidth
-        ? onReady?.()
-        : onError?.(new UnsupportedCodecError(video.codec));
+    const handleLoadedData = () => {
+      if (elementRef.current?.videoWidth) {
+        startOffsetMs.current = readCurrentFrameTimeMs(elementRef.current);
+        onReady?.();
+      } else {
+        onError?.(new UnsupportedCodecError(video.codec));
+      }
+    };
 
     const handleError = () => {
       const error = elementRef.current?.error;

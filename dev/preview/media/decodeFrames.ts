@@ -57,7 +57,10 @@ export async function decodeFrames(
       throwIfAborted(signal);
       const frameIndex = frameIndexes[decodedCount++];
       if (!frame) {
-        throw new MediaError('processingFailed', `no frame ${frameIndex}`);
+        throw new MediaError(
+          'unsupportedCodec',
+          `WebCodecs returned no picture for frameIndex ${frameIndex}`,
+        );
       }
       await onFrame(frame.canvas, frameIndex);
       onProgress?.(decodedCount / frameIndexes.length);

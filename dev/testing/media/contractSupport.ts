@@ -106,6 +106,8 @@ export function trimWithEditList(fixture: {path: string}): Buffer {
     '2',
     '-c',
     'copy',
+    '-movie_timescale',
+    '1000',
   ]);
   const segmentDurationOffset = bytes.indexOf('elst') + 12;
   bytes.writeUInt32BE(1000, segmentDurationOffset);

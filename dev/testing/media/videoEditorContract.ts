@@ -257,6 +257,28 @@ const pictureCases: Contract = {
     );
     assertClose(lefts, [50, 50, 100, 50, 150], 2);
   },
+  'an overlay that changes on every frame keeps step with a variable frame rate':
+    async ({fileStore, videoEditor}) => {
+      const video = await storeFixture(fileStore, fixtures.variableFrameRate);
+      const imagePaths = [
+        await storeOverlay(fileStore, 100),
+        await storeOverlay(fileStore, 200),
+      ];
+      const overlays = listIndexes(0, 270).map(index => ({
+        range: {startFrameIndex: index, endFrameIndex: index},
+        imagePath: imagePaths[index % 2],
+      }));
+      await videoEditor.renderOverlays({video, overlays, outputPath});
+
+      const exported = await inspectStoredFile(fileStore, outputPath);
+      assertClose(
+        exported.pictures.map(
+          (_, index) => findRedBounds(exported, index)?.left ?? 0,
+        ),
+        listIndexes(0, 270).map(index => (index % 2 === 0 ? 50 : 100)),
+        2,
+      );
+    },
   'a cancelled edit leaves no output': async ({fileStore, videoEditor}) => {
     const video = await storeFixture(fileStore, fixtures.landscape);
     const edit = videoEditor.mirror({

@@ -39,7 +39,6 @@ export function Replay({videoId, onClose}: Props) {
             ref={surface}
             video={playable.video}
             isMuted
-            isCameraRecording
             onReady={() => surface.current?.play(REPLAY_RATE)}
             onEnd={onClose}
             onError={onClose}

@@ -48,6 +48,7 @@ export function ClipStrip({video, player, range, edge, onMoveEdge}: Props) {
         {uris.map(uri => (
           <Image
             key={uri}
+            testID="clip-thumbnail"
             source={{uri}}
             style={[styles.thumbnail, {width: `${100 / THUMBNAIL_COUNT}%`}]}
           />

@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import {View} from 'react-native';
 
 import {EmptyState} from 'components/EmptyState';
 import {Screen} from 'components/Screen';
@@ -7,6 +8,7 @@ import {VideoGrid} from 'components/VideoGrid';
 import {t} from 'i18n';
 
 import {ImageTile} from './ImageTile';
+import {styles} from './styles';
 import {useSavedImagesViewModel} from './useSavedImagesViewModel';
 
 export function SavedImagesScreen() {
@@ -28,6 +30,7 @@ export function SavedImagesScreen() {
         <VideoGrid
           {...refreshProps}
           items={images}
+          ListHeaderComponent={<View style={styles.gridTop} />}
           renderCard={image => (
             <ImageTile image={image} onPress={() => openImage(image.id)} />
           )}

@@ -33,6 +33,7 @@ export function createNativeMediaServices(): MediaServices {
     frameReader: createFfmpegFrameReader(ffmpegContext, decodeImage),
     photoLibrary: createNativePhotoLibrary(
       {launchImageLibrary, saveToPhoto: videoTrim.saveToPhoto},
+      platform,
       ffmpegContext,
     ),
     shareSheet: createNativeShareSheet(Share, fileStore),

@@ -1,7 +1,9 @@
 import type {ImagePickerResponse} from 'react-native-image-picker';
 
+import {createNativeFileStore} from 'services/file-store/createNativeFileStore';
 import type {FileStore} from 'services/file-store/FileStore';
 
+import {createNodeFileSystem} from '../../../dev/node/nodeFileSystem';
 import {createSystemFfmpeg} from '../../../dev/node/systemFfmpeg';
 import {
   generateFile,
@@ -19,6 +21,7 @@ function createPhotoLibrary(
       launchImageLibrary: async () => response,
       saveToPhoto: async () => ({success: true}),
     },
+    'ios',
     {fileStore, library: createSystemFfmpeg()},
   );
 }
@@ -94,3 +97,23 @@ it('returns a photo upright and with no EXIF data', () =>
     });
     expect(await fileStore.readText(path)).not.toContain('Exif');
   }));
+
+it.each([
+  ['ios', 'file:///app/Documents/images/a.jpg'],
+  ['android', '/app/Documents/images/a.jpg'],
+] as const)(
+  'saves to the photo library on %s as %s',
+  async (platform, location) => {
+    const saveToPhoto = jest.fn(async () => ({success: true}));
+    const fileStore = createNativeFileStore(createNodeFileSystem('/app'));
+    const photoLibrary = createNativePhotoLibrary(
+      {launchImageLibrary: async () => ({}), saveToPhoto},
+      platform,
+      {fileStore, library: createSystemFfmpeg()},
+    );
+
+    await photoLibrary.saveFile('images/a.jpg');
+
+    expect(saveToPhoto).toHaveBeenCalledWith(location);
+  },
+);

@@ -5,6 +5,7 @@ import {type FfmpegContext, runFfmpeg} from 'services/ffmpeg/runFfmpeg';
 import {createTemporaryPath, getExtension} from 'services/file-store/paths';
 import {toMediaError} from 'services/file-store/toMediaError';
 import {buildPhotoArguments} from 'services/video-editor/editArguments';
+import type {PhonePlatform} from 'services/video-surface/seekTarget';
 
 import type {PhotoLibrary, PickedFile} from './PhotoLibrary';
 
@@ -15,6 +16,7 @@ const MAX_SELECTION_COUNT = 20;
 
 export function createNativePhotoLibrary(
   libraries: PhotoLibraries,
+  platform: PhonePlatform,
   context: FfmpegContext,
 ): PhotoLibrary {
   const {fileStore} = context;
@@ -68,8 +70,13 @@ export function createNativePhotoLibrary(
     },
 
     async saveFile(path) {
+      // iOS parses the argument as a URL, and Android as a path.
+      const location =
+        platform === 'ios'
+          ? fileStore.getUri(path)
+          : fileStore.getAbsolutePath(path);
       await libraries
-        .saveToPhoto(fileStore.getAbsolutePath(path))
+        .saveToPhoto(location)
         .catch(error => Promise.reject(toMediaError(error)));
     },
   };

@@ -15,8 +15,6 @@ export type VideoSurfaceProps = {
   ref?: Ref<VideoSurfaceHandle>;
   video: VideoFile;
   isMuted?: boolean;
-  /** Leaves the audio session alone, so that the camera keeps the microphone on iOS. */
-  isCameraRecording?: boolean;
   /** The handle accepts calls from here on. Fires again when `video.path` changes. */
   onReady?: () => void;
   /** Fires during playback only. */

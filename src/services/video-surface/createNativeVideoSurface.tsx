@@ -94,10 +94,8 @@ export function createNativeVideoSurface(
         paused={playback.isPaused}
         rate={playback.rate}
         muted={isMuted}
-        // Lets two panes and a voice comment play together.
+        // Lets two panes and a voice comment play together on Android.
         disableFocus
-        mixWithOthers="mix"
-        disableAudioSessionManagement={props.isCameraRecording}
         progressUpdateInterval={PROGRESS_INTERVAL_MS}
         onLoad={() => onReady?.()}
         onSeek={handleSeek}
