@@ -22,7 +22,9 @@ export async function waitForApp(page: Page): Promise<void> {
   });
 }
 
+/** A reload aborts a storage write that is still running, so this stores the state first. */
 export async function restartApp(page: Page): Promise<void> {
+  await page.evaluate(() => window.preview.saveState());
   await page.reload();
   await waitForApp(page);
 }

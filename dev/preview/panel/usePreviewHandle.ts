@@ -1,4 +1,5 @@
 import {useAppDispatch} from 'data/hooks';
+import {retrySave} from 'data/persistence/retrySave';
 import {requestCode, signOut, verifyCode} from 'data/session/authThunks';
 import {selectUserId} from 'data/session/sessionSelectors';
 import type {RootState} from 'data/store/types';
@@ -17,6 +18,7 @@ export function usePreviewHandle(controls: PreviewControls): PreviewHandle {
     () => ({
       ...controls,
       getState: store.getState,
+      saveState: () => dispatch(retrySave()),
       navigate: (name, params) =>
         navigationRef.dispatch(CommonActions.navigate(name, params)),
       async signIn(email) {
