@@ -13,15 +13,11 @@ export type AreaSums = {
 
 /** Creates empty cells. Add values to them, then call `integrateCells`. */
 export function createCells({width, height}: Size, unit: number): AreaSums {
-  // The first row and the first column stay 0.
+  // The first row and column stay 0: pixel (x, y) is in row y/2 + 1, column x/2 + 1.
   const columnCount = Math.ceil(width / 2) + 1;
   const rowCount = Math.ceil(height / 2) + 1;
   const sums = new Int32Array(columnCount * rowCount);
   return {columnCount, rowCount, unit, sums};
-}
-
-export function getCellIndex(cells: AreaSums, x: number, y: number): number {
-  return ((y >> 1) + 1) * cells.columnCount + (x >> 1) + 1;
 }
 
 export function integrateCells({columnCount, rowCount, sums}: AreaSums): void {

@@ -15,7 +15,7 @@ export type Body = {
 };
 
 export const ACTIVITY_SIDE_PX = 14;
-const KEYFRAME_STEP = 2;
+const KEYFRAME_STEP = 3;
 const SCAN_STEP_PX = 4;
 
 function averageTables(tables: AreaSums[]): AreaSums {

@@ -6,7 +6,7 @@ import {getAreaMean} from './areaSums';
 import type {Background} from './background';
 import {type Body} from './body';
 import type {Motion} from './motion';
-import {findPeaks, measureBlob, type Peak} from './peaks';
+import {findPeaks, measureBlob} from './peaks';
 import {measureRidges, type Ridges} from './ridges';
 import {sampleLuma} from './sampleLuma';
 import {findShaft, measureRay, projectOnShaft} from './shaft';
@@ -19,7 +19,7 @@ type Scene = {
   background: Background;
   body: Body;
 };
-type Detection = Peak & {
+type Detection = Point & {
   shaft: Shaft;
   reliability: number;
   blob: number;
@@ -29,18 +29,19 @@ type Detection = Peak & {
 const RELIABLE_SUPPORT_PX = 15;
 const MAX_SUPPORT_PX = 50;
 /** Distances from the body's centre between which a club head usually is. */
-const NEAR_RADIUS_PX = 50;
-const FAR_RADIUS_PX = 145;
+const NEAR_RADIUS_PX = 45;
+const FAR_RADIUS_PX = 130;
 const ON_SHAFT_DISTANCE_PX = 4;
 const SHADOW_DISTANCE_PX = 18;
 /** Below this distance under the body's centre, a candidate is near the ground. */
-const GROUND_DISTANCE_PX = 50;
+const GROUND_DISTANCE_PX = 45;
 const LUMA_SCALE = 60;
 
-function detectClub({motion, ridges, body}: Scene, peak: Peak): Detection {
+function detectClub({motion, ridges, body}: Scene, peak: Point): Detection {
   const shaft = findShaft(motion, ridges, peak, body.center);
   return {
-    ...peak,
+    x: peak.x,
+    y: peak.y,
     shaft,
     reliability: Math.min(shaft.support / RELIABLE_SUPPORT_PX, 1),
     blob: measureBlob(motion, peak, 2).mean,

@@ -25,7 +25,7 @@ type Forward = {
 
 /** An edge can pass over keyframes in which the club head was missed. */
 const MAX_GAP = 3;
-const VISIBILITY_CHANGE_WEIGHT = Math.exp(-4.15);
+const VISIBILITY_CHANGE_WEIGHT = 0.04;
 
 export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);

@@ -7,16 +7,14 @@ const TYPICAL_STEP_PX = 20;
 const SMALL_STEP_PX = 4;
 const MAX_STEP_PX = 100;
 const GAP_EXPONENT = 0.7;
-const STATIONARY_DISTANCE_PX = 1.5;
 const LUMA_SCALE = 60;
 
-const DISTANCE_COST = 2.13;
+const DISTANCE_COST = 2.43;
 /** Offsets `DISTANCE_COST` at first: clutter stays put, and a club does not. */
-const PROGRESS_REWARD = 0.32;
-const STATIONARY_COST = 0.97;
-const SKIPPED_KEYFRAME_COST = 0.38;
-const ROTATION_COST = 1.06;
-const LUMA_CHANGE_COST = 1.03;
+const PROGRESS_REWARD = 0.27;
+const SKIPPED_KEYFRAME_COST = 0.34;
+const ROTATION_COST = 1.26;
+const LUMA_CHANGE_COST = 0.98;
 
 /**
  * The relative likelihood that the club head goes from one candidate to
@@ -40,7 +38,6 @@ export function weighTransition(
   const cost =
     DISTANCE_COST * Math.log(1 + squaredStep / (2 * TYPICAL_STEP_PX ** 2)) -
     PROGRESS_REWARD * Math.log(1 + squaredStep / SMALL_STEP_PX ** 2) +
-    (squaredDistance < STATIONARY_DISTANCE_PX ** 2 ? STATIONARY_COST : 0) +
     SKIPPED_KEYFRAME_COST * (gap - 1) +
     ROTATION_COST * reliability * Math.min((4 * rotation) / (gap * pace), 2) +
     LUMA_CHANGE_COST *

@@ -8,13 +8,13 @@ import type {PathPoint} from './types';
 export type Grid = Float64Array;
 
 export const GRID_STEP_PX = 4;
-export const GRID_COLUMN_COUNT = 40;
-export const GRID_ROW_COUNT = 40;
+export const GRID_COLUMN_COUNT = 36;
+export const GRID_ROW_COUNT = 36;
 export const GRID_CELL_COUNT = GRID_COLUMN_COUNT * GRID_ROW_COUNT;
 /** The hands go further above the body's centre than below it. */
-const CENTER_ROW = 23;
+const CENTER_ROW = 21;
 /** Skipping cells below this share of the probability keeps a blur cheap. */
-const NEGLIGIBLE_PROBABILITY = 1e-7;
+const NEGLIGIBLE_PROBABILITY = 1e-6;
 /** Lets the hands reappear anywhere, as they must at a marker. */
 const JUMP_PROBABILITY = 1e-13;
 const KERNEL_RADIUS_SIGMAS = 3;
@@ -66,9 +66,10 @@ function blurAxis(
   for (let cell = 0; cell < GRID_CELL_COUNT; cell++) {
     const probability = grid[cell];
     if (probability > NEGLIGIBLE_PROBABILITY) {
-      const position = Math.floor(cell / stride) % length;
-      const last = Math.min(radius, length - 1 - position);
-      for (let offset = -Math.min(radius, position); offset <= last; offset++) {
+      const position = ((cell / stride) | 0) % length;
+      const first = position < radius ? -position : -radius;
+      const last = position + radius < length ? radius : length - 1 - position;
+      for (let offset = first; offset <= last; offset++) {
         blurred[cell + offset * stride] +=
           probability * kernel[offset + radius];
       }
@@ -112,7 +113,10 @@ function measureDisc(grid: Grid, center: Point, radius: number): PathPoint {
 
 /** The centre of the highest peak of a distribution, and the probability near it. */
 export function findGridMode(grid: Grid, origin: Point): PathPoint {
-  const cell = grid.indexOf(Math.max(...grid));
+  let cell = 0;
+  for (let other = 1; other < GRID_CELL_COUNT; other++) {
+    cell = grid[other] > grid[cell] ? other : cell;
+  }
   const peak = {
     x: cell % GRID_COLUMN_COUNT,
     y: Math.floor(cell / GRID_COLUMN_COUNT),

@@ -10,11 +10,11 @@ export type HandsMovement = {shift: Point; sigmaPx: number};
 
 const LIKELY = 0.5;
 /** The hands move with the club head, but less far. */
-const SHIFT_RATIO = 0.2;
-const BASE_SIGMA_PX = 2.5;
+const SHIFT_RATIO = 0.17;
+const BASE_SIGMA_PX = 2.8;
 const SIGMA_RATIO = 0.14;
-const SIGMA_PER_PACE_PX = 4;
-const DEFAULT_CLUB_LENGTH_PX = 80;
+const SIGMA_PER_PACE_PX = 4.5;
+const DEFAULT_CLUB_LENGTH_PX = 70;
 /** Most keyframes show the club foreshortened. */
 const CLUB_LENGTH_QUANTILE = 0.8;
 

@@ -4,7 +4,7 @@ import type {Point} from 'features/geometry/types';
 import type {LumaFrame} from 'features/luma/types';
 
 import {measureGain} from './contrast';
-import {resampleFrame} from './resample';
+import {shiftFrame} from './shiftFrame';
 import {createStabilizer, trackCamera, type Stabilizer} from './stabilizer';
 
 export type Sample = {
@@ -16,6 +16,7 @@ export type Sample = {
 /** A frame that differs enough from the previous keyframe to be searched. */
 export type Keyframe = {
   sampleIndex: number;
+  /** Stabilised. */
   frame: LumaFrame;
   thumbnail: Uint8Array;
   /** Changed pixels since the previous keyframe. */
@@ -23,20 +24,40 @@ export type Keyframe = {
   isRequired: boolean;
 };
 
+type Picture = Pick<Keyframe, 'frame' | 'thumbnail'>;
+
 export type KeyframeSelection = {
   gain: number;
-  /** Null until the first sample. */
+  /** Both are null until the first sample. */
   stabilizer: Stabilizer | null;
-  previousThumbnail: Uint8Array;
+  previous: Picture | null;
   samples: Sample[];
   keyframes: Keyframe[];
 };
 
 /** Bounds time and memory, whatever the frame rate. */
-export const MAX_KEYFRAME_COUNT = 110;
-export const MIN_CHANGE_COUNT = 30;
+export const MAX_KEYFRAME_COUNT = 90;
+export const MIN_CHANGE_COUNT = 15;
 const CHANGE_THRESHOLD_LUMA = 16;
-const THUMBNAIL_STEP_PX = 3;
+const THUMBNAIL_STEP_PX = 4;
+
+function createThumbnail({width, height, pixels}: LumaFrame): Uint8Array {
+  const step = THUMBNAIL_STEP_PX;
+  const thumbnail = new Uint8Array(
+    Math.ceil(width / step) * Math.ceil(height / step),
+  );
+  let slot = 0;
+  for (let y = 0; y < height; y += step) {
+    for (
+      let index = y * width, end = index + width;
+      index < end;
+      index += step
+    ) {
+      thumbnail[slot++] = pixels[index];
+    }
+  }
+  return thumbnail;
+}
 
 function countChanges(a: Uint8Array, b: Uint8Array, gain: number): number {
   const squaredThreshold = (CHANGE_THRESHOLD_LUMA / gain) ** 2;
@@ -76,43 +97,33 @@ export function createKeyframeSelection(): KeyframeSelection {
   return {
     gain: 1,
     stabilizer: null,
-    previousThumbnail: new Uint8Array(0),
+    previous: null,
     samples: [],
     keyframes: [],
   };
 }
 
-function startSelection(
-  selection: KeyframeSelection,
-  first: LumaFrame,
-): Stabilizer {
-  const columnCount = Math.ceil(first.width / THUMBNAIL_STEP_PX);
-  const rowCount = Math.ceil(first.height / THUMBNAIL_STEP_PX);
-  selection.gain = measureGain(first);
-  selection.previousThumbnail = new Uint8Array(columnCount * rowCount);
-  selection.stabilizer = createStabilizer(first, {x: 0, y: 0});
-  return selection.stabilizer;
-}
-
 /** Takes the next decoded frame. The first one always becomes a keyframe. */
 export function addSample(
   selection: KeyframeSelection,
-  frame: LumaFrame,
+  decoded: LumaFrame,
   isRequired: boolean,
 ): void {
-  const stabilizer = selection.stabilizer ?? startSelection(selection, frame);
-  const {gain, samples, keyframes, previousThumbnail} = selection;
-  const shift = trackCamera(stabilizer, frame);
-  const thumbnail = previousThumbnail.slice();
-  resampleFrame(frame, shift, THUMBNAIL_STEP_PX, thumbnail);
-  const sample = {
-    shift,
-    changeCount: countChanges(thumbnail, previousThumbnail, gain),
-  };
+  if (!selection.stabilizer) {
+    selection.stabilizer = createStabilizer(decoded, {x: 0, y: 0});
+    selection.gain = measureGain(decoded);
+  }
+  const {gain, samples, keyframes, previous} = selection;
+  const shift = trackCamera(selection.stabilizer, decoded);
+  const frame = shiftFrame(decoded, shift, previous?.frame ?? decoded);
+  const thumbnail = createThumbnail(frame);
+  const sampleChangeCount = previous
+    ? countChanges(thumbnail, previous.thumbnail, gain)
+    : 0;
   const last: Keyframe | undefined = keyframes[keyframes.length - 1];
   const changeCount =
-    !last || last.thumbnail === previousThumbnail
-      ? sample.changeCount
+    !last || last.frame === previous?.frame
+      ? sampleChangeCount
       : countChanges(thumbnail, last.thumbnail, gain);
 
   if (!last || isRequired || changeCount > MIN_CHANGE_COUNT) {
@@ -122,6 +133,6 @@ export function addSample(
   if (keyframes.length > MAX_KEYFRAME_COUNT) {
     removeRedundantKeyframe(selection);
   }
-  samples.push(sample);
-  selection.previousThumbnail = thumbnail;
+  samples.push({shift, changeCount: sampleChangeCount});
+  selection.previous = {frame, thumbnail};
 }

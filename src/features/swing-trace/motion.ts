@@ -2,13 +2,9 @@
 
 import type {LumaFrame} from 'features/luma/types';
 
-import {
-  createCells,
-  getCellIndex,
-  integrateCells,
-  type AreaSums,
-} from './areaSums';
-import type {Background} from './background';
+import {createCells, integrateCells, type AreaSums} from './areaSums';
+import {STRENGTH_UNIT, type Background} from './background';
+import {findOutlyingWords, PIXELS_PER_WORD} from './packedPixels';
 
 /** What differs from the background in one keyframe. */
 export type Motion = {
@@ -24,19 +20,8 @@ export type Motion = {
   movingIndexes: number[];
 };
 
-/** The strength of a clear difference. */
-export const STRENGTH_UNIT = 100;
-const MAX_STRENGTH = 130;
-const HALF_STRENGTH_LUMA = 12;
 /** A slow club overlaps itself in adjacent keyframes, but not in these. */
 const FAR_KEYFRAME_OFFSET = 3;
-
-/** Maps a luma difference to a strength that saturates, so faint clubs count. */
-export function createStrengthTable(gain: number): Uint8Array {
-  return new Uint8Array(256).map(
-    (_, luma) => (MAX_STRENGTH * luma) / (luma + HALF_STRENGTH_LUMA / gain),
-  );
-}
 
 /** Past either end of the swing, takes a keyframe from the other side. */
 function getNeighbor(
@@ -55,52 +40,56 @@ export function measureMotion(
 ): Motion {
   const frame = frames[keyframeIndex];
   const {width, height, pixels} = frame;
-  const {pixels: backgroundPixels, tolerances} = background;
+  const {pixels: backgroundPixels, tolerances, strengthTable} = background;
   const previous = getNeighbor(frames, keyframeIndex, -1);
   const next = getNeighbor(frames, keyframeIndex, 1);
   const earlier = getNeighbor(frames, keyframeIndex, -FAR_KEYFRAME_OFFSET);
   const later = getNeighbor(frames, keyframeIndex, FAR_KEYFRAME_OFFSET);
-  const strengthTable = createStrengthTable(background.gain);
   const foreground = createCells(frame, STRENGTH_UNIT);
   const moving = createCells(frame, STRENGTH_UNIT);
   const fast = createCells(frame, STRENGTH_UNIT);
   const strengths = new Uint8Array(width * height);
   const movingIndexes: number[] = [];
+  const {sums: foregroundSums, columnCount} = foreground;
+  const wordStarts = findOutlyingWords(pixels, background.ranges);
+
   const {abs, max, min} = Math;
 
-  for (let y = 1; y < height - 1; y++) {
-    const rowStart = y * width;
-    const rowEnd = rowStart + width - 1;
-    const firstCell = getCellIndex(moving, 0, y);
-    for (let index = rowStart + 1; index < rowEnd; index++) {
+  // Calls of Math are slow on Hermes, so only the few moving pixels make them.
+  for (let slot = 0, count = wordStarts.length; slot < count; slot++) {
+    const end = wordStarts[slot] + PIXELS_PER_WORD;
+    for (let index = wordStarts[slot]; index < end; index++) {
       const luma = pixels[index];
-      const signed = luma - backgroundPixels[index];
       const tolerance = tolerances[index];
-      if (signed <= tolerance && signed >= -tolerance) {
+      const signed = luma - backgroundPixels[index];
+      const excess = (signed < 0 ? -signed : signed) - tolerance;
+      if (!(excess > 0)) {
         continue;
       }
-      const difference = signed < 0 ? -signed : signed;
-      const cell = firstCell + ((index - rowStart) >> 1);
-      foreground.sums[cell] += strengthTable[difference - tolerance];
+      const y = (index / width) | 0;
+      const cell =
+        ((y >> 1) + 1) * columnCount + ((index - y * width) >> 1) + 1;
+      foregroundSums[cell] += strengthTable[excess];
 
-      const sincePrevious = abs(luma - previous[index]);
-      const before = max(sincePrevious, abs(luma - earlier[index]));
-      if (before <= tolerance) {
+      const toPrevious = luma - previous[index];
+      const toEarlier = luma - earlier[index];
+      const sincePrevious =
+        (toPrevious < 0 ? -toPrevious : toPrevious) - tolerance;
+      const sinceEarlier = (toEarlier < 0 ? -toEarlier : toEarlier) - tolerance;
+      if (sincePrevious <= 0 && sinceEarlier <= 0) {
         continue;
       }
-      const untilNext = abs(luma - next[index]);
-      const after = max(untilNext, abs(luma - later[index]));
-      if (after <= tolerance) {
+      const untilNext = abs(luma - next[index]) - tolerance;
+      const after = max(untilNext, abs(luma - later[index]) - tolerance);
+      if (after <= 0) {
         continue;
       }
-      const strength =
-        strengthTable[min(difference, before, after) - tolerance];
-      strengths[index] = strength;
-      moving.sums[cell] += strength;
+      strengths[index] =
+        strengthTable[min(excess, max(sincePrevious, sinceEarlier), after)];
+      moving.sums[cell] += strengths[index];
       movingIndexes.push(index);
-      const fastDifference = min(difference, sincePrevious, untilNext);
-      if (fastDifference > tolerance) {
-        fast.sums[cell] += strengthTable[fastDifference - tolerance];
+      if (sincePrevious > 0 && untilNext > 0) {
+        fast.sums[cell] += strengthTable[min(excess, sincePrevious, untilNext)];
       }
     }
   }

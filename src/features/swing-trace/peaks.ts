@@ -2,17 +2,17 @@
 
 import type {Point} from 'features/geometry/types';
 
-import {getAreaMean, getCellIndex} from './areaSums';
+import {getAreaMean} from './areaSums';
+import {STRENGTH_UNIT} from './background';
 import {ACTIVITY_SIDE_PX, type Body} from './body';
-import {STRENGTH_UNIT, type Motion} from './motion';
+import type {Motion} from './motion';
 
-export type Peak = Point & {response: number};
-
-const MAX_PEAK_COUNT = 18;
+const MAX_PEAK_COUNT = 12;
 const SUPPRESSION_RADIUS_PX = 6;
 const MIN_PIXEL_STRENGTH = 10;
 const OUTWARD_DISTANCE_PX = 8;
 const SURROUND_WEIGHT = 1.5;
+const MIN_ISOLATION = 0.06;
 const ACTIVITY_WEIGHT = 0.2;
 const CENTROID_RADIUS_PX = 3;
 
@@ -24,12 +24,17 @@ function calculateResponse(
   y: number,
 ): number {
   const {moving} = motion;
+  const isolation =
+    (getAreaMean(moving, x, y, 2) + 2 * getAreaMean(moving, x, y, 6)) / 2.5 -
+    SURROUND_WEIGHT * getAreaMean(moving, x, y, 22);
+  if (isolation < MIN_ISOLATION) {
+    return -Infinity;
+  }
   const dx = x - body.center.x;
   const dy = y - body.center.y;
   const outward = OUTWARD_DISTANCE_PX / Math.sqrt(dx * dx + dy * dy + 1);
   return (
-    (getAreaMean(moving, x, y, 2) + 2 * getAreaMean(moving, x, y, 6)) / 2.5 -
-    SURROUND_WEIGHT * getAreaMean(moving, x, y, 22) -
+    isolation -
     getAreaMean(moving, x + dx * outward, y + dy * outward, 6) -
     getAreaMean(body.activity, x, y, 2) -
     (ACTIVITY_WEIGHT * getAreaMean(body.activity, x, y, ACTIVITY_SIDE_PX)) /
@@ -62,42 +67,42 @@ export function measureBlob(
   return {x: xSum / sum, y: ySum / sum, mean};
 }
 
-/** Finds the places that look most like a club head, best first. */
-export function findPeaks(motion: Motion, body: Body): Peak[] {
-  const {strengths, moving} = motion;
+function listCells(motion: Motion, body: Body): (Point & {response: number})[] {
+  const {strengths, movingIndexes} = motion;
   const {width} = motion.frame;
-  const isCellVisited = new Uint8Array(moving.sums.length);
-  const cells: Peak[] = [];
-  for (const index of motion.movingIndexes) {
-    const column = index % width;
-    const row = (index - column) / width;
-    const cell = getCellIndex(moving, column, row);
-    if (!isCellVisited[cell] && strengths[index] >= MIN_PIXEL_STRENGTH) {
-      isCellVisited[cell] = 1;
-      const x = (column & ~1) + 0.5;
-      const y = (row & ~1) + 0.5;
-      cells.push({x, y, response: calculateResponse(motion, body, x, y)});
-    }
-  }
-  cells.sort((a, b) => b.response - a.response);
-
-  const peaks: Peak[] = [];
-  for (
-    let rank = 0;
-    rank < cells.length && peaks.length < MAX_PEAK_COUNT;
-    rank++
-  ) {
-    const {x, y} = cells[rank];
+  const isCellVisited = new Uint8Array(strengths.length);
+  const cells = [];
+  for (let slot = 0, count = movingIndexes.length; slot < count; slot++) {
+    const index = movingIndexes[slot];
+    const left = (index % width) & ~1;
+    const top = (index / width) & ~1;
     if (
-      peaks.every(
-        peak => Math.hypot(peak.x - x, peak.y - y) > SUPPRESSION_RADIUS_PX,
-      )
+      strengths[index] >= MIN_PIXEL_STRENGTH &&
+      !isCellVisited[top * width + left]
     ) {
-      peaks.push(cells[rank]);
+      isCellVisited[top * width + left] = 1;
+      const response = calculateResponse(motion, body, left + 0.5, top + 0.5);
+      if (response > -Infinity) {
+        cells.push({x: left + 0.5, y: top + 0.5, response});
+      }
     }
   }
-  return peaks.map(peak => {
-    const {x, y} = measureBlob(motion, peak, CENTROID_RADIUS_PX);
-    return {x, y, response: peak.response};
-  });
+  return cells;
+}
+
+/** Finds the positions that look most like a club head, best first. */
+export function findPeaks(motion: Motion, body: Body): Point[] {
+  const peaks: Point[] = [];
+  for (const cell of listCells(motion, body).sort(
+    (a, b) => b.response - a.response,
+  )) {
+    const isSeparate = peaks.every(
+      ({x, y}) =>
+        (x - cell.x) ** 2 + (y - cell.y) ** 2 > SUPPRESSION_RADIUS_PX ** 2,
+    );
+    if (isSeparate && peaks.push(cell) === MAX_PEAK_COUNT) {
+      break;
+    }
+  }
+  return peaks.map(peak => measureBlob(motion, peak, CENTROID_RADIUS_PX));
 }

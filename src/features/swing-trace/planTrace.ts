@@ -22,9 +22,9 @@ export type TracePlan = {sampling: FrameSampling; viewport: Viewport};
 
 export type KnownSwing = Pick<VideoAnalysis, 'keyPositions' | 'golfer'>;
 
-const GOLFER_HEIGHT_PX = 140;
+const GOLFER_HEIGHT_PX = 125;
 /** The crop around the golfer's centre, in golfer heights. */
-const CROP = {side: 1.25, above: 1.2, below: 1.05, markerMargin: 0.2};
+const CROP = {side: 1.2, above: 1.15, below: 1, markerMargin: 0.2};
 const FULL_PICTURE_PIXEL_COUNT = 57_600;
 /** The least range around the top, in downswing durations. */
 const RANGE = {before: 4, after: 5};

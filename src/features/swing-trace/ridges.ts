@@ -3,7 +3,7 @@
 import type {Point} from 'features/geometry/types';
 
 import type {Background} from './background';
-import {createStrengthTable, type Motion} from './motion';
+import type {Motion} from './motion';
 
 /** Strengths of thin moving lines at 0°, 45°, 90° and 135°, 3 px wide. */
 export type Ridges = Uint8Array[];
@@ -24,17 +24,15 @@ export function getRidgeMap(ridges: Ridges, direction: Point): Uint8Array {
 function measureRidgeMap(
   motion: Motion,
   background: Background,
-  strengthTable: Uint8Array,
   flankOffset: number,
   wideningOffset: number,
 ): Uint8Array {
   const {strengths, movingIndexes} = motion;
   const {pixels} = motion.frame;
-  const backgroundPixels = background.pixels;
+  const {pixels: backgroundPixels, strengthTable} = background;
   const noise = NOISE_LUMA / background.gain;
   const map = new Uint8Array(pixels.length);
   const endIndex = pixels.length - flankOffset;
-  const {abs, max, min} = Math;
   for (let slot = 0, count = movingIndexes.length; slot < count; slot++) {
     const index = movingIndexes[slot];
     if (index < flankOffset || index >= endIndex) {
@@ -45,25 +43,25 @@ function measureRidgeMap(
     const second = pixels[index + flankOffset];
     // A shaft stands out from both flanks: in the frame itself where it
     // crosses the body, or from the background where that is textured.
-    const frameContrast =
-      first < second
-        ? max(luma - second, first - luma)
-        : max(luma - first, second - luma);
+    const brighter = first > second ? first : second;
+    const darker = first + second - brighter;
+    const frameContrast = luma > brighter ? luma - brighter : darker - luma;
+    const own = luma - backgroundPixels[index];
+    const firstOwn = first - backgroundPixels[index - flankOffset];
+    const secondOwn = second - backgroundPixels[index + flankOffset];
+    const flank =
+      firstOwn * firstOwn > secondOwn * secondOwn ? firstOwn : secondOwn;
     const backgroundContrast =
-      abs(luma - backgroundPixels[index]) -
-      2 *
-        max(
-          abs(first - backgroundPixels[index - flankOffset]),
-          abs(second - backgroundPixels[index + flankOffset]),
-        );
-    const contrast = max(frameContrast, backgroundContrast) - noise;
+      (own < 0 ? -own : own) - 2 * (flank < 0 ? -flank : flank);
+    const contrast =
+      (frameContrast > backgroundContrast
+        ? frameContrast
+        : backgroundContrast) - noise;
     if (contrast <= 0) {
       continue;
     }
-    const strength = min(
-      strengths[index],
-      strengthTable[min(CONTRAST_WEIGHT * contrast, 255) | 0],
-    );
+    const limit = strengthTable[(CONTRAST_WEIGHT * contrast) | 0] ?? 255;
+    const strength = strengths[index] < limit ? strengths[index] : limit;
     const last = index + wideningOffset;
     for (
       let near = index - wideningOffset;
@@ -80,19 +78,12 @@ function measureRidgeMap(
 
 export function measureRidges(motion: Motion, background: Background): Ridges {
   const {width} = motion.frame;
-  const strengthTable = createStrengthTable(background.gain);
   return [
     [FLANK_DISTANCE_PX * width, width],
     [DIAGONAL_FLANK_DISTANCE_PX * (width - 1), 1],
     [FLANK_DISTANCE_PX, 1],
     [DIAGONAL_FLANK_DISTANCE_PX * (width + 1), 1],
   ].map(([flankOffset, wideningOffset]) =>
-    measureRidgeMap(
-      motion,
-      background,
-      strengthTable,
-      flankOffset,
-      wideningOffset,
-    ),
+    measureRidgeMap(motion, background, flankOffset, wideningOffset),
   );
 }

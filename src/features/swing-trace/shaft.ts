@@ -3,11 +3,14 @@
 import type {Point, Size} from 'features/geometry/types';
 
 import {getAreaMean} from './areaSums';
-import {STRENGTH_UNIT, type Motion} from './motion';
+import {STRENGTH_UNIT} from './background';
+import type {Motion} from './motion';
 import {getRidgeMap, type Ridges} from './ridges';
 import type {Shaft} from './types';
 
-const DIRECTION_COUNT = 48;
+/** The search covers this many steps to each side of the direction of the body. */
+const ANGLE_STEP_COUNT = 14;
+const ANGLE_STEP_RAD = 0.15;
 const STEP_PX = 2;
 const SEARCH_START_PX = 6;
 const SEARCH_END_PX = 36;
@@ -68,8 +71,8 @@ function findRoughAngle(
   const middle = (SEARCH_START_PX + SEARCH_END_PX) / 2;
   let bestAngle = 0;
   let bestScore = -Infinity;
-  for (let step = 0; step < DIRECTION_COUNT; step++) {
-    const angle = (2 * Math.PI * step) / DIRECTION_COUNT;
+  for (let step = -ANGLE_STEP_COUNT; step <= ANGLE_STEP_COUNT; step++) {
+    const angle = inwardAngle + step * ANGLE_STEP_RAD;
     const direction = {x: Math.cos(angle), y: Math.sin(angle)};
     let score =
       measureRay(

@@ -31,7 +31,7 @@ type KeyframeMarkers = (Point | undefined)[];
  * Neighbouring keyframes repeat the same evidence, so the model is too sure of
  * itself. These probabilities count as a confidence of 0.5.
  */
-const BREAK_PROBABILITIES = {clubHead: 0.75, hands: 0.7};
+const BREAK_PROBABILITIES = {clubHead: 0.72, hands: 0.8};
 /** A shaft that ends this near the edge has its club head outside the picture. */
 const BORDER_PX = 3;
 
@@ -47,7 +47,8 @@ function solveClub(
         return createSearchStep(candidates, paces[index], CLUB_WEIGHTS);
       }
       const luma =
-        sampleLuma(job.frames[index], marker.x, marker.y) * job.selection.gain;
+        sampleLuma(job.motions[index].frame, marker.x, marker.y) *
+        job.selection.gain;
       return createMarkerStep(marker, luma, paces[index]);
     }),
   );
@@ -61,10 +62,12 @@ function solveHands(
   const clubs = solveClub(job, paces, []);
   const bodyCenter = getBody(job).center;
   const markerLumas = markers.flatMap((marker, index) =>
-    marker ? [sampleLuma(job.frames[index], marker.x, marker.y)] : [],
+    marker ? [sampleLuma(job.motions[index].frame, marker.x, marker.y)] : [],
   );
   const model = {
     bodyCenter,
+    addressPoint:
+      markers.find(marker => marker && marker.y > bodyCenter.y) ?? null,
     clubLengthPx: estimateClubLength(clubs),
     markerLuma:
       markerLumas.reduce((sum, luma) => sum + luma) / markerLumas.length,
@@ -74,7 +77,12 @@ function solveHands(
   const likelihoods = markers.map((marker, index) =>
     marker
       ? createMarkerLikelihood(marker, bodyCenter)
-      : measureHandsLikelihood(job.motions[index], clubs[index], model),
+      : measureHandsLikelihood(
+          job.motions[index],
+          clubs[index],
+          paces[index],
+          model,
+        ),
   );
   return calculateHandsPosteriors(
     likelihoods,
@@ -113,7 +121,7 @@ export function solveTrace(
     Math.log(MIN_TRACE_CONFIDENCE) / Math.log(BREAK_PROBABILITIES[target]);
   let progress = 0;
   const progresses = samples.map(
-    sample => (progress += sample.changeCount + 1),
+    sample => (progress += sample.changeCount + 0.5),
   );
 
   const knots = solve(job, measurePaces(keyframes), markers).map(

@@ -16,7 +16,7 @@ export type Stabilizer = {
   relativeShift: Point;
 };
 
-const GRADIENT_CELL_SIZE_PX = 11;
+const GRADIENT_CELL_SIZE_PX = 12;
 /** Further from the reference frame, parallax makes a translation unreliable. */
 const MAX_RELATIVE_SHIFT_PX = 8;
 

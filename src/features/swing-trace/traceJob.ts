@@ -11,7 +11,6 @@ import {
   type KeyframeSelection,
 } from './keyframes';
 import {measureMotion, type Motion} from './motion';
-import {resampleFrame} from './resample';
 import type {ClubCandidate} from './types';
 
 /**
@@ -21,8 +20,6 @@ import type {ClubCandidate} from './types';
 export type TraceJob = {
   markerSampleIndexes: number[];
   selection: KeyframeSelection;
-  /** The stabilised keyframes. */
-  frames: LumaFrame[];
   background: Background | null;
   motions: Motion[];
   body: Body | null;
@@ -33,7 +30,6 @@ export function createTraceJob(markerSampleIndexes: number[]): TraceJob {
   return {
     markerSampleIndexes,
     selection: createKeyframeSelection(),
-    frames: [],
     background: null,
     motions: [],
     body: null,
@@ -54,23 +50,18 @@ export function addFrames(job: TraceJob, frames: LumaFrame[]): number {
   return selection.keyframes.length;
 }
 
-function stabilizeKeyframe(job: TraceJob, keyframeIndex: number): void {
-  const {keyframes, samples} = job.selection;
-  const {frame, sampleIndex} = keyframes[keyframeIndex];
-  // What the camera no longer shows keeps its earlier value, so it has no motion.
-  const pixels = (job.frames[keyframeIndex - 1] ?? frame).pixels.slice();
-  resampleFrame(frame, samples[sampleIndex].shift, 1, pixels);
-  job.frames.push({...frame, pixels});
+function getFrames(job: TraceJob): LumaFrame[] {
+  return job.selection.keyframes.map(keyframe => keyframe.frame);
 }
 
 function getBackground(job: TraceJob): Background {
-  job.background ??= estimateBackground(job.frames, job.selection.gain);
+  job.background ??= estimateBackground(getFrames(job), job.selection.gain);
   return job.background;
 }
 
 function measureKeyframe(job: TraceJob, keyframeIndex: number): void {
   job.motions.push(
-    measureMotion(job.frames, keyframeIndex, getBackground(job)),
+    measureMotion(getFrames(job), keyframeIndex, getBackground(job)),
   );
 }
 
@@ -90,7 +81,6 @@ function searchKeyframe(job: TraceJob, keyframeIndex: number): void {
 }
 
 const KEYFRAME_STEPS = {
-  stabilize: stabilizeKeyframe,
   measure: measureKeyframe,
   search: searchKeyframe,
 };

@@ -37,8 +37,7 @@ const CALL_FRAME_COUNT = 8;
 /** The progress at the start and at the end of each stage. */
 const READ_PROGRESS = [0, 0.3] as const;
 const STEP_PROGRESS: [KeyframeStep, number, number][] = [
-  ['stabilize', 0.3, 0.35],
-  ['measure', 0.35, 0.6],
+  ['measure', 0.3, 0.6],
   ['search', 0.6, 0.9],
 ];
 

@@ -1,10 +1,10 @@
 import type {Point} from 'features/geometry/types';
 
-import type {ClubFeatures} from './weights';
+import type {ClubFeatures, HandsFeatures} from './weights';
 
 /*
  * Stages work in pixels of the decoded frames, which show the golfer about
- * 140 px tall. Positions are stabilised: they are relative to the first frame.
+ * 125 px tall. Positions are stabilised: they are relative to the first frame.
  * A `sampleIndex` counts the decoded frames from 0.
  */
 
@@ -34,3 +34,14 @@ export type ClubCandidate = Point & {
 
 /** The club in one keyframe. `candidate` is null when none is likely. */
 export type ClubEstimate = PathPoint & {candidate: ClubCandidate | null};
+
+/** What holds for the hands in every keyframe. */
+export type HandsModel = {
+  bodyCenter: Point;
+  clubLengthPx: number;
+  /** The first marker, if it is low enough to show the hands at address. */
+  addressPoint: Point | null;
+  markerLuma: number;
+  gain: number;
+  weights: HandsFeatures;
+};

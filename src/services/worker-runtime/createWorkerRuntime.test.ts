@@ -1,8 +1,16 @@
 import {createInlineWorkerRuntime} from '../../../dev/fakes/createInlineWorkerRuntime';
+import {rebuildWorklet} from '../../../dev/testing/workletSource';
+import {createWorkerRuntime} from './createWorkerRuntime';
 
-const createCounter = (count: number) => ({count});
-const addToCounter = (counter: {count: number}, amount: number) =>
-  (counter.count += amount);
+function createCounter(count: number) {
+  'worklet';
+  return {count};
+}
+
+function addToCounter(counter: {count: number}, amount: number) {
+  'worklet';
+  return (counter.count += amount);
+}
 
 it('keeps the state of a session between calls', async () => {
   const worker = createInlineWorkerRuntime();
@@ -30,4 +38,15 @@ it('rejects a call on a disposed session', async () => {
   await session.dispose();
 
   await expect(session.run(addToCounter, 1)).rejects.toThrow('disposed');
+});
+
+it('keeps state when each call is rebuilt from worklet source, as on the phone', async () => {
+  const worker = createWorkerRuntime(async (worklet, ...args) =>
+    rebuildWorklet(worklet)(...args),
+  );
+  const session = await worker.createSession(createCounter, 1);
+
+  await session.run(addToCounter, 2);
+
+  expect(await session.run(addToCounter, 3)).toBe(6);
 });
