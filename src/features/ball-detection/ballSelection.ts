@@ -1,9 +1,9 @@
 'worklet';
 
 import {startBallTrack, type BallTrack} from './ballTrack';
-import type {Blob} from './types';
 import type {PlaneView} from './planeView';
 import {isCentral, scoreBlob, type RegionBounds} from './regionSearch';
+import type {Blob} from './types';
 
 /** The ball that is watched, and the best other blob, which may replace it. */
 export type BallSelection = {ball: BallTrack; candidate: BallTrack};
@@ -43,16 +43,14 @@ export function offerBlob(
   const {ball, candidate} = selection;
   const track = isOnTrack(blob, ball) ? ball : candidate;
   const score = scoreBlob(blob, bounds);
-  if (
-    track.blob &&
-    score < REPLACEMENT_FACTOR * scoreBlob(track.blob, bounds)
-  ) {
+  const minScore = track.blob
+    ? REPLACEMENT_FACTOR * scoreBlob(track.blob, bounds)
+    : 0;
+  if (score < minScore || isDeparting(track)) {
     return;
   }
+  // The same blob at a better fitting size keeps its history.
   const isSameBlob = isOnTrack(blob, track);
-  if (isDeparting(track)) {
-    return;
-  }
   const {firstSeenMs, restDurationMs} = track;
   startBallTrack(track, view, blob, isSameBlob ? firstSeenMs : timestampMs);
   track.restDurationMs = isSameBlob ? restDurationMs : 0;
@@ -72,10 +70,13 @@ export function hasBallMoved(
   const contrastShare = candidate.blob.contrast / ball.blob.contrast;
   const appearedAfterMs = candidate.firstSeenMs - ball.lostAtMs;
   const wasMoving = ball.restDurationMs < MIN_REST_MS;
-  return wasMoving && isCentral(candidate.blob, bounds)
-    ? appearedAfterMs >= -MAX_TAKEAWAY_MS &&
-        contrastShare >= MIN_UNCOVERED_CONTRAST_SHARE
-    : appearedAfterMs >= 0 && contrastShare >= MIN_MOVED_CONTRAST_SHARE;
+  const isUncovered =
+    wasMoving &&
+    appearedAfterMs >= -MAX_TAKEAWAY_MS &&
+    contrastShare >= MIN_UNCOVERED_CONTRAST_SHARE;
+  const isNudged =
+    appearedAfterMs >= 0 && contrastShare >= MIN_MOVED_CONTRAST_SHARE;
+  return isCentral(candidate.blob, bounds) && (isUncovered || isNudged);
 }
 
 /** Promotes a candidate that is at rest, and drops one that is gone. */

@@ -2,7 +2,6 @@
 
 import type {Point} from 'features/geometry/types';
 
-import type {Blob} from './types';
 import {
   calculateContrastShare,
   createFollowGrid,
@@ -11,6 +10,7 @@ import {
 import type {Grid} from './grid';
 import {createGround, learnGround, type Ground} from './ground';
 import type {PlaneView} from './planeView';
+import type {Blob} from './types';
 
 /** One followed blob. `blob` is null while the track is unused. */
 export type BallTrack = {

@@ -1,9 +1,9 @@
 'worklet';
 
 import {findBlobs, RING_RADIUS_CELLS} from './blobs';
-import type {Blob} from './types';
 import {createGrid, type Grid} from './grid';
 import type {PlaneView} from './planeView';
+import type {Blob} from './types';
 
 /** How far camera shake can move a ball between frames: 1.5 radii. */
 const SEARCH_RADIUS_CELLS = 3;

@@ -1,8 +1,9 @@
 'worklet';
 
-import type {Blob} from './types';
 import {createGrid, sampleGrid, type Grid} from './grid';
+import {estimateGain, hasLostTexture} from './patchComparison';
 import type {PlaneView} from './planeView';
+import type {Blob} from './types';
 
 /** What lies around a ball, with the ball itself painted out. */
 export type Ground = {patch: Grid; reference: Float32Array};
@@ -22,11 +23,6 @@ const MIN_TOLERANCE_LUMA = 4;
 const RELATIVE_TOLERANCE = 0.15;
 /** A club or a shoe differs from the ground by more than grass or a divot. */
 const OBJECT_TOLERANCE_FACTOR = 1.7;
-/** Above this correlation, a change of brightness is a change of light. */
-const SAME_TEXTURE_CORRELATION = 0.7;
-/** Below this share of the ground's variance, something smooth covers it. */
-const MIN_VARIANCE_RATIO = 0.15;
-const NOISE_VARIANCE = 4;
 
 const SPOT_MASK = Array.from({length: SIDE_CELLS * SIDE_CELLS}, (_, index) => {
   const dx = (index % SIDE_CELLS) - HALF_SIDE_CELLS;
@@ -73,39 +69,6 @@ export function learnGround(
   return objectCellCount / SURROUNDING_CELL_COUNT;
 }
 
-/** Returns the change of light, or null if the texture has disappeared. */
-function estimateGain(ground: Ground): number | null {
-  const {reference} = ground;
-  const {pixels} = ground.patch;
-  let sum = 0;
-  let referenceSum = 0;
-  let squareSum = 0;
-  let referenceSquareSum = 0;
-  let productSum = 0;
-  for (let index = 0; index < reference.length; index++) {
-    if (!SPOT_MASK[index]) {
-      const luma = pixels[index];
-      const referenceLuma = reference[index];
-      sum += luma;
-      referenceSum += referenceLuma;
-      squareSum += luma * luma;
-      referenceSquareSum += referenceLuma * referenceLuma;
-      productSum += luma * referenceLuma;
-    }
-  }
-  const count = SURROUNDING_CELL_COUNT;
-  const variance = (squareSum - (sum * sum) / count) / count + NOISE_VARIANCE;
-  const referenceVariance =
-    (referenceSquareSum - (referenceSum * referenceSum) / count) / count +
-    NOISE_VARIANCE;
-  const covariance = (productSum - (sum * referenceSum) / count) / count;
-  const correlation = covariance / Math.sqrt(variance * referenceVariance);
-  if (correlation > SAME_TEXTURE_CORRELATION) {
-    return sum / referenceSum;
-  }
-  return variance < MIN_VARIANCE_RATIO * referenceVariance ? null : 1;
-}
-
 /** Compares the area where `ball` was last seen with the remembered ground. */
 export function measureGroundMismatch(
   ground: Ground,
@@ -113,12 +76,12 @@ export function measureGroundMismatch(
   ball: Blob,
 ): GroundMismatch {
   sampleGrid(ground.patch, view, ball, ball.radiusPx);
-  const gain = estimateGain(ground);
-  if (gain === null) {
-    return {spot: 1, spotObject: 1, surroundings: 1};
-  }
   const {reference} = ground;
   const {pixels} = ground.patch;
+  if (hasLostTexture(pixels, reference)) {
+    return {spot: 1, spotObject: 1, surroundings: 1};
+  }
+  const gain = estimateGain(pixels, reference, SPOT_MASK);
   const tolerance = calculateTolerance(ball);
   const objectTolerance = OBJECT_TOLERANCE_FACTOR * tolerance;
   let spotCount = 0;

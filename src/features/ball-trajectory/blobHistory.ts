@@ -1,9 +1,9 @@
 'worklet';
 
-import type {Blob} from 'features/ball-detection/types';
 import {createFollowGrid, followBall} from 'features/ball-detection/followBall';
 import type {Grid} from 'features/ball-detection/grid';
 import type {PlaneView} from 'features/ball-detection/planeView';
+import type {Blob} from 'features/ball-detection/types';
 import type {Point} from 'features/geometry/types';
 
 /** A blob's resting position on one frame, and whether it was seen there. */

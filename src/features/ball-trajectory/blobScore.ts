@@ -1,12 +1,12 @@
 'worklet';
 
-import type {Blob} from 'features/ball-detection/types';
 import {
   createGround,
   learnGround,
   measureGroundMismatch,
 } from 'features/ball-detection/ground';
 import type {PlaneView} from 'features/ball-detection/planeView';
+import type {Blob} from 'features/ball-detection/types';
 
 import type {Sighting} from './blobHistory';
 

@@ -1,11 +1,11 @@
 'worklet';
 
-import type {Blob} from 'features/ball-detection/types';
 import {createGrid, sampleGrid} from 'features/ball-detection/grid';
 import {
   createFrameView,
   type PlaneView,
 } from 'features/ball-detection/planeView';
+import type {Blob} from 'features/ball-detection/types';
 import type {LumaFrame} from 'features/luma/types';
 
 import {findLastSeenIndex, followRestingBlob} from './blobHistory';
@@ -15,14 +15,18 @@ const MAX_REST_STEP_RADII = 0.7;
 /** As a share of the difference between the ball and the ground. */
 const CORE_TOLERANCE = 0.25;
 
-function isCoreUnchanged(view: PlaneView, ball: Blob): boolean {
+type SpotContent = 'ball' | 'ground' | 'club';
+
+function classifySpot(view: PlaneView, ball: Blob): SpotContent {
   const core = createGrid(3, 3);
   sampleGrid(core, view, ball, ball.radiusPx);
   const luma =
     core.pixels.reduce((sum, value) => sum + value, 0) / core.pixels.length;
-  return (
-    Math.abs(luma - ball.luma) <= CORE_TOLERANCE * (ball.luma - ball.groundLuma)
-  );
+  const tolerance = CORE_TOLERANCE * (ball.luma - ball.groundLuma);
+  if (Math.abs(luma - ball.luma) <= tolerance) {
+    return 'ball';
+  }
+  return Math.abs(luma - ball.groundLuma) <= tolerance ? 'ground' : 'club';
 }
 
 /**
@@ -38,10 +42,12 @@ export function findLastRestIndex(frames: LumaFrame[], ball: Blob): number {
     MAX_REST_STEP_RADII,
   );
   let index = findLastSeenIndex(sightings);
-  // A bright club that touches the ball hides its outline but not its centre.
   const {blob} = sightings[index];
-  while (index + 1 < views.length && isCoreUnchanged(views[index + 1], blob)) {
+  const contents = views.map(view => classifySpot(view, blob));
+  // A bright club that touches the ball hides its outline but not its centre.
+  while (contents[index + 1] === 'ball') {
     index++;
   }
-  return index;
+  // From behind, the club head hides the ball before it reaches it.
+  return contents[index + 2] === 'club' ? index + 1 : index;
 }

@@ -1,3 +1,4 @@
+import {interpolatePoint, scalePoint} from 'features/geometry/points';
 import type {Point, Size} from 'features/geometry/types';
 
 import type {Ball, Trajectory} from './types';
@@ -12,21 +13,10 @@ const CONTROL_DISTANCE_SHARE = 0.5;
 /** Keeps the landing point's handle inside the picture. */
 const PICTURE_MARGIN = 0.04;
 
-function scalePoint(point: Point, {width, height}: Size): Point {
-  return {x: point.x * width, y: point.y * height};
-}
-
 function clampToPicture({x, y}: Point): Point {
   const clamp = (value: number): number =>
     Math.max(PICTURE_MARGIN, Math.min(value, 1 - PICTURE_MARGIN));
   return {x: clamp(x), y: clamp(y)};
-}
-
-function interpolate(from: Point, to: Point, fraction: number): Point {
-  return {
-    x: from.x + fraction * (to.x - from.x),
-    y: from.y + fraction * (to.y - from.y),
-  };
 }
 
 function measureDistancePx(from: Point, to: Point, pictureSize: Size): number {
@@ -49,13 +39,13 @@ function estimateLandingPoint(
     MIN_RECEDING_SINE * measureDistancePx(rest, last, pictureSize)
   ) {
     return clampToPicture({
-      x: interpolate(rest, last, 1 + CONTROL_DISTANCE_SHARE / 2).x,
-      y: interpolate(rest, last, RECEDING_LANDING_SHARE).y,
+      x: interpolatePoint(rest, last, 1 + CONTROL_DISTANCE_SHARE / 2).x,
+      y: interpolatePoint(rest, last, RECEDING_LANDING_SHARE).y,
     });
   }
   const edgeX = last.x > rest.x ? 1 : 0;
   return clampToPicture(
-    interpolate(rest, last, (edgeX - rest.x) / (last.x - rest.x)),
+    interpolatePoint(rest, last, (edgeX - rest.x) / (last.x - rest.x)),
   );
 }
 
@@ -76,7 +66,7 @@ function findControlPoint(
         (CONTROL_DISTANCE_SHARE * remainingPx) / pictureSize.height,
     };
   }
-  return interpolate(
+  return interpolatePoint(
     rest,
     last,
     1 + (CONTROL_DISTANCE_SHARE * remainingPx) / flownPx,
@@ -105,9 +95,9 @@ export function fitTrajectory(
   const control = findControlPoint(rest, last, landingPoint, pictureSize);
   const fittedPoints = Array.from({length: SEGMENT_COUNT + 1}, (_, index) => {
     const fraction = index / SEGMENT_COUNT;
-    return interpolate(
-      interpolate(last, control, fraction),
-      interpolate(control, landingPoint, fraction),
+    return interpolatePoint(
+      interpolatePoint(last, control, fraction),
+      interpolatePoint(control, landingPoint, fraction),
       fraction,
     );
   });

@@ -6,11 +6,9 @@ import type {LumaFrame} from 'features/luma/types';
 import {measureCameraPath} from './cameraPath';
 import {findMovingSpots, type MovingSpot} from './movingSpots';
 import {dropRepeatedFrames} from './repeatedFrames';
+import {listChains, scoreChain, type RaySpot} from './spotChains';
 
 type RestingBall = Point & {radiusPx: number};
-
-/** A spot with its distance along a ray from the resting ball. */
-type RaySpot = {spot: MovingSpot; distancePx: number};
 
 type Limit = {receding: number; crossing: number};
 
@@ -22,13 +20,7 @@ const RAY_TOLERANCE_RADII = 0.7;
 const RAY_TOLERANCE_SHARE = 0.025;
 /** Radii of the picture per downswing; a flying tee or divot is slower. */
 const MIN_SPEED = {receding: 60, crossing: 300};
-/** The ratio of consecutive steps; perspective makes them shrink. */
-const MIN_STEP_RATIO = 0.35;
-const MAX_STEP_RATIO = 1.25;
-const MAX_GAP_SAMPLE_COUNT = 3;
-const LATEST_FIRST_SAMPLE_INDEX = 3;
 const MAX_DESCENT_SINE = 0.1;
-const FULL_STRENGTH_LUMA = 30;
 
 function selectOnRay(
   spots: MovingSpot[],
@@ -67,69 +59,6 @@ function blendLimit(limit: Limit, ball: RestingBall, through: Point): number {
   );
 }
 
-function calculateSpeed(from: RaySpot, to: RaySpot): number {
-  return (
-    (to.distancePx - from.distancePx) /
-    (to.spot.sampleIndex - from.spot.sampleIndex)
-  );
-}
-
-/** Appends each later spot that continues the chain at a plausible speed. */
-function extendChain(
-  first: RaySpot,
-  second: RaySpot,
-  onRay: RaySpot[],
-): MovingSpot[] {
-  const chain = [first.spot, second.spot];
-  let last = second;
-  let speed = calculateSpeed(first, second);
-  onRay.forEach(next => {
-    const gap = next.spot.sampleIndex - last.spot.sampleIndex;
-    const ratio = calculateSpeed(last, next) / speed;
-    if (
-      gap > 0 &&
-      gap <= MAX_GAP_SAMPLE_COUNT &&
-      ratio >= MIN_STEP_RATIO &&
-      ratio <= MAX_STEP_RATIO
-    ) {
-      chain.push(next.spot);
-      speed *= ratio;
-      last = next;
-    }
-  });
-  return chain;
-}
-
-/** The ball leaves between the samples 0 and 1, which bounds its first speed. */
-function isPlausibleStart(
-  first: RaySpot,
-  second: RaySpot,
-  minSpeedPx: number,
-): boolean {
-  const {sampleIndex} = first.spot;
-  const gap = second.spot.sampleIndex - sampleIndex;
-  const speed = calculateSpeed(first, second);
-  return (
-    sampleIndex <= LATEST_FIRST_SAMPLE_INDEX &&
-    gap > 0 &&
-    gap <= MAX_GAP_SAMPLE_COUNT &&
-    second.distancePx >= minSpeedPx * (second.spot.sampleIndex - 1) &&
-    speed * (sampleIndex - 1) <= MAX_STEP_RATIO * first.distancePx &&
-    speed * sampleIndex >= (MIN_STEP_RATIO * first.distancePx) / sampleIndex
-  );
-}
-
-function scoreChain(chain: MovingSpot[]): number {
-  const missedCount = chain[chain.length - 1].sampleIndex - chain.length;
-  return (
-    chain.reduce(
-      (sum, spot) => sum + Math.min(spot.strength / FULL_STRENGTH_LUMA, 1.5),
-      0,
-    ) -
-    missedCount / 2
-  );
-}
-
 /**
  * Finds the ball in flight, as spots that move away along one straight ray.
  * `frames` starts with the last frame on which the ball is at rest.
@@ -152,18 +81,13 @@ export function findFlight(
       (blendLimit(MIN_SPEED, ball, through) * ball.radiusPx) /
       downswingDuration;
     const minScore = blendLimit(MIN_SCORE, ball, through);
-    onRay.forEach(first =>
-      onRay.forEach(second => {
-        if (isPlausibleStart(first, second, minSpeedPx)) {
-          const chain = extendChain(first, second, onRay);
-          const score = scoreChain(chain);
-          if (score >= minScore && score > bestScore) {
-            best = chain;
-            bestScore = score;
-          }
-        }
-      }),
-    );
+    listChains(onRay, minSpeedPx).forEach(chain => {
+      const score = scoreChain(chain);
+      if (score >= minScore && score > bestScore) {
+        best = chain;
+        bestScore = score;
+      }
+    });
   });
   return best.map(spot => ({
     ...spot,

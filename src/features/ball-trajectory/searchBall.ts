@@ -21,7 +21,7 @@ const SAMPLES_PER_DOWNSWING = 5;
 /** The range around the top, in downswing durations. */
 const SEARCH_BEFORE = 1;
 const SEARCH_AFTER = 2.6;
-const EXACT_RANGE_SAMPLE_COUNT = 3;
+const EXACT_RANGE_SAMPLE_COUNT = 4;
 
 /**
  * Searches a viewport, in which a ball's radius is 2 to 4 px, for the ball that

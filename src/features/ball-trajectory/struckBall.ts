@@ -5,12 +5,12 @@ import {
   mergeBlob,
   RING_RADIUS_CELLS,
 } from 'features/ball-detection/blobs';
-import type {Blob} from 'features/ball-detection/types';
 import {BALL_RADIUS_CELLS, createGrid} from 'features/ball-detection/grid';
 import {
   createFrameView,
   type PlaneView,
 } from 'features/ball-detection/planeView';
+import type {Blob} from 'features/ball-detection/types';
 import type {Point} from 'features/geometry/types';
 import type {LumaFrame} from 'features/luma/types';
 

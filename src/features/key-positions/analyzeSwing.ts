@@ -27,7 +27,7 @@ async function chooseSwing(
   let swingWithoutBall: MeasuredSwing | null = null;
   for (const estimate of estimates) {
     const swing = await measureSwing(source, estimate);
-    if (swing && isSwingLike(swing)) {
+    if (swing && isSwingLike(swing, source.size)) {
       const ball = await findBall(source, swing.estimate);
       if (ball) {
         return {swing, ball};

@@ -2,6 +2,7 @@
 
 import type {Point} from 'features/geometry/types';
 
+import {findMainComponent} from './components';
 import type {SwingMatch} from './matchSwing';
 import {CELL_SIZE_PX, type MotionMap} from './motion';
 import {isSceneChange} from './signals';
@@ -59,12 +60,12 @@ export function findGolferArea(
   const {columnCount, rowCount} = maps[0];
   const activity = measureActivity(maps, swing);
   const floor = ACTIVITY_FLOOR * activity.reduce((a, b) => Math.max(a, b));
+  const weights = activity.map(value => Math.max(value - floor, 0));
   const columnWeights = new Array<number>(columnCount).fill(0);
   const rowWeights = new Array<number>(rowCount).fill(0);
-  activity.forEach((value, cell) => {
-    const weight = Math.max(value - floor, 0);
-    columnWeights[cell % columnCount] += weight;
-    rowWeights[Math.floor(cell / columnCount)] += weight;
+  findMainComponent(weights, columnCount).forEach(cell => {
+    columnWeights[cell % columnCount] += weights[cell];
+    rowWeights[Math.floor(cell / columnCount)] += weights[cell];
   });
   const horizontal = measureExtent(columnWeights);
   const vertical = measureExtent(rowWeights);

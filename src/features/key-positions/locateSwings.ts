@@ -3,10 +3,11 @@ import {
   calculateFrameIntervalMs,
   createFullSampling,
 } from 'features/luma/sampling';
-import {createFullViewport, toPicturePoint} from 'features/luma/viewport';
+import {createFullViewport} from 'features/luma/viewport';
 
 import {findSwings} from './findSwings';
 import {readMotion} from './readMotion';
+import {toSwingEstimate} from './swingEstimate';
 import type {SwingEstimate} from './types';
 
 const PIXEL_COUNT = 3600;
@@ -31,13 +32,5 @@ export async function locateSwings(
     MIN_DOWNSWING_MS / intervalMs,
   );
   const swings = await source.runTask(findSwings, maps, minDuration);
-  return swings.map(({match, golfer}) => {
-    const center = toPicturePoint(golfer.center, viewport);
-    return {
-      topFrameIndex: match.topTime * stride,
-      downswingFrameCount: match.downswingDuration * stride,
-      golferCenterPx: {x: center.x * size.width, y: center.y * size.height},
-      golferHeightPx: (golfer.height * size.height) / viewport.size.height,
-    };
-  });
+  return swings.map(swing => toSwingEstimate(swing, sampling, viewport, size));
 }

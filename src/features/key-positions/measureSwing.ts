@@ -1,13 +1,10 @@
 import type {FrameSource} from 'features/luma/frameSource';
-import {
-  createSampling,
-  toFrameIndex,
-  type FrameSampling,
-} from 'features/luma/sampling';
+import {createSampling, type FrameSampling} from 'features/luma/sampling';
 import {createViewport} from 'features/luma/viewport';
 
 import {readMotion} from './readMotion';
 import {refineSwing, type RefinedSwing} from './refineSwing';
+import {toSwingEstimate} from './swingEstimate';
 import type {SwingEstimate} from './types';
 
 export type MeasuredSwing = RefinedSwing & {
@@ -16,17 +13,17 @@ export type MeasuredSwing = RefinedSwing & {
 };
 
 /** The crop around the golfer's centre, in golfer heights. */
-const CROP_HALF_WIDTH = 0.7;
-const CROP_ABOVE = 0.7;
+const CROP_HALF_WIDTH = 0.9;
+const CROP_ABOVE = 0.9;
 const CROP_BELOW = 0.8;
 const DECODED_GOLFER_HEIGHT_PX = 48;
 /** The range around the top, in downswing durations. */
 const RANGE_BEFORE = 7.5;
 const RANGE_AFTER = 6.5;
 const MAX_SAMPLES_PER_DOWNSWING = 14;
+const MIN_HEIGHT_SHARE = 0.7;
 
-/** Decodes one swing again, cropped to the golfer and at a higher rate. */
-export async function measureSwing(
+async function measureCrop(
   source: FrameSource,
   rough: SwingEstimate,
 ): Promise<MeasuredSwing | null> {
@@ -57,10 +54,21 @@ export async function measureSwing(
   if (!refined) {
     return null;
   }
-  const estimate = {
-    ...rough,
-    topFrameIndex: toFrameIndex(refined.match.topTime, sampling),
-    downswingFrameCount: refined.match.downswingDuration * sampling.stride,
-  };
+  const estimate = toSwingEstimate(refined, sampling, viewport, source.size);
   return {...refined, estimate, sampling};
+}
+
+/**
+ * Decodes one swing again, cropped to the golfer and at a higher rate. The scan
+ * overestimates a distant golfer, so a crop that proves too wide is tightened.
+ */
+export async function measureSwing(
+  source: FrameSource,
+  rough: SwingEstimate,
+): Promise<MeasuredSwing | null> {
+  const swing = await measureCrop(source, rough);
+  const isTooWide =
+    swing &&
+    swing.estimate.golferHeightPx < MIN_HEIGHT_SHARE * rough.golferHeightPx;
+  return isTooWide ? measureCrop(source, swing.estimate) : swing;
 }

@@ -1,7 +1,12 @@
+import type {Size} from 'features/geometry/types';
+
+import type {MeasuredSwing} from './measureSwing';
 import type {RefinedSwing} from './refineSwing';
 import {readSum} from './signals';
 
 const MIN_SIMILARITY = 0.6;
+/** Of the picture's shorter side; a smaller moving area is a waggling club. */
+const MIN_GOLFER_HEIGHT = 0.2;
 /** For a golfer 48 px tall; a waggle stays below, a dim swing above. */
 const MIN_SWING_ENERGY = 5000;
 /** The backswing's least share of the energy that follows the top. */
@@ -25,9 +30,14 @@ function sumSignal(
 }
 
 /** The test that a swing must pass even if a ball confirms it. */
-export function isSwingLike(swing: RefinedSwing): boolean {
+export function isSwingLike(swing: MeasuredSwing, pictureSize: Size): boolean {
   const energy = sumSignal(swing.signals.energySums, swing, 0, SWING_DURATION);
-  return swing.match.similarity >= MIN_SIMILARITY && energy >= MIN_SWING_ENERGY;
+  const shorterSidePx = Math.min(pictureSize.width, pictureSize.height);
+  return (
+    swing.match.similarity >= MIN_SIMILARITY &&
+    energy >= MIN_SWING_ENERGY &&
+    swing.estimate.golferHeightPx >= MIN_GOLFER_HEIGHT * shorterSidePx
+  );
 }
 
 /** Lifting a club or picking up a tee fits the template, but lacks a phase. */

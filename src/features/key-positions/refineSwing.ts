@@ -1,10 +1,15 @@
 'worklet';
 
+import {findGolferArea, type GolferArea} from './golferArea';
 import {matchSwings, type SwingMatch} from './matchSwing';
 import type {MotionMap} from './motion';
 import {sumMotion, type MotionSignals} from './signals';
 
-export type RefinedSwing = {match: SwingMatch; signals: MotionSignals};
+export type RefinedSwing = {
+  match: SwingMatch;
+  signals: MotionSignals;
+  golfer: GolferArea;
+};
 
 const DURATION_RANGE_FACTOR = 1.6;
 const FINE_DURATION_FACTOR = 1.05;
@@ -22,5 +27,7 @@ export function refineSwing(
     stepsPerBin: 4,
   };
   const matches = matchSwings(signals, search, 1);
-  return matches.length > 0 ? {match: matches[0], signals} : null;
+  return matches.length > 0
+    ? {match: matches[0], signals, golfer: findGolferArea(maps, matches[0])}
+    : null;
 }
