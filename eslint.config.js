@@ -30,6 +30,39 @@ function restrictImports(directory, forbiddenLayers) {
   };
 }
 
+/** What Hermes and React Native add to ECMAScript. tsconfig.json also declares the DOM and Node, for dev/. */
+const phoneGlobals = [
+  '__DEV__',
+  'AbortController',
+  'AbortSignal',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'performance',
+  'process',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'setInterval',
+  'setTimeout',
+  'WebSocket',
+];
+
+const propertiesMissingOnPhone = [
+  {object: 'AbortSignal'},
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
+  {object: 'process', allowProperties: ['env']},
+  {object: 'signal', property: 'reason'},
+  {property: 'throwIfAborted'},
+  {property: 'toSorted'},
+].map(rule => ({
+  ...rule,
+  message: 'It is missing on Hermes or in React Native.',
+}));
+
 const viewLayers = ['screens', 'components', 'hooks', 'navigation'];
 
 module.exports = defineConfig(
@@ -56,6 +89,18 @@ module.exports = defineConfig(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    languageOptions: {
+      globals: Object.fromEntries(phoneGlobals.map(name => [name, 'readonly'])),
+      parserOptions: {lib: ['es2022']},
+    },
+    rules: {
+      'no-undef': 'error',
+      'no-restricted-properties': ['error', ...propertiesMissingOnPhone],
     },
   },
   restrictImports('src', []),

@@ -21,6 +21,14 @@ const sharedOptions = {
   ],
 };
 
+const reactNativeOptions = {
+  ...sharedOptions,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpReanimated.ts'],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -30,13 +38,16 @@ module.exports = {
       testMatch: ['**/*.test.ts', '!**/*.native.test.ts'],
     },
     {
-      ...sharedOptions,
+      ...reactNativeOptions,
       displayName: 'react-native',
-      preset: '@react-native/jest-preset',
       testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpReanimated.ts'],
+    },
+    {
+      // The preset resolves iOS files. The whole-app test also runs with Android's.
+      ...reactNativeOptions,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+      testMatch: ['**/phoneApp.test.tsx'],
     },
   ],
 };

@@ -1,5 +1,6 @@
+import {FormScrollView} from 'components/FormScrollView';
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {styles} from './styles';
 
@@ -38,11 +39,9 @@ export function Screen({
         ]}>
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}>
+          <FormScrollView contentContainerStyle={styles.scrollContent}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

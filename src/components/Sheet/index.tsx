@@ -1,3 +1,4 @@
+import {FormScrollView} from 'components/FormScrollView';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import type {ReactNode} from 'react';
@@ -5,7 +6,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -44,6 +44,7 @@ export function Sheet({
       aria-label={title}
       visible={transition.isMounted}
       supportedOrientations={['portrait', 'landscape']}
+      onShow={transition.markPresented}
       onDismiss={onHidden}
       onRequestClose={onClose}>
       <Animated.View style={[styles.backdrop, transition.backdropStyle]}>
@@ -74,11 +75,9 @@ export function Sheet({
           {variant === 'list' ? (
             <View style={styles.list}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles[variant]}>
+            <FormScrollView contentContainerStyle={styles[variant]}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           )}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Platform} from 'react-native';
 import {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ const slideDistance = 64;
 /** Keeps the sheet mounted until its exit animation has ended. */
 export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
   const [isMounted, setIsMounted] = useState(isVisible);
+  const isPresented = useRef(false);
   const progress = useSharedValue(0);
   if (isVisible && !isMounted) {
     setIsMounted(true);
@@ -19,10 +20,11 @@ export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
 
   const unmountSheet = useEffectEvent(() => {
     setIsMounted(false);
-    // Android's Modal never calls onDismiss.
-    if (Platform.OS === 'android') {
+    // Modal never calls onDismiss on Android, nor on iOS if UIKit refused to present it.
+    if (Platform.OS === 'android' || !isPresented.current) {
       onHidden?.();
     }
+    isPresented.current = false;
   });
 
   useEffect(() => {
@@ -44,5 +46,9 @@ export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
     transform: [{translateY: (1 - progress.get()) * slideDistance}],
   }));
 
-  return {isMounted, backdropStyle, sheetStyle};
+  const markPresented = () => {
+    isPresented.current = true;
+  };
+
+  return {isMounted, markPresented, backdropStyle, sheetStyle};
 }

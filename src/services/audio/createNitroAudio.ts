@@ -71,8 +71,10 @@ export function createNitroAudioPlayer(
   sound: PlayerLibrary,
   paths: PathResolver,
 ): AudioPlayer {
+  let isPaused = false;
   return {
     async start(path, handlers) {
+      isPaused = false;
       sound.setSubscriptionDuration(progressIntervalSeconds);
       sound.addPlayBackListener(({currentPosition}) =>
         handlers.onProgress(currentPosition),
@@ -81,10 +83,15 @@ export function createNitroAudioPlayer(
       await sound.startPlayer(paths.getAbsolutePath(path));
     },
     async pause() {
+      isPaused = true;
       await sound.pausePlayer();
     },
     async resume() {
-      await sound.resumePlayer();
+      // On iOS, resuming a running player leaks a timer that later reports a false end.
+      if (isPaused) {
+        isPaused = false;
+        await sound.resumePlayer();
+      }
     },
     async seek(positionMs) {
       await sound.seekToPlayer(positionMs);

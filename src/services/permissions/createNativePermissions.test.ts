@@ -67,10 +67,29 @@ it.each([
   },
 );
 
-it('requests nothing for the system photo picker', async () => {
+it.each([
+  [ios, 'ios.permission.PHOTO_LIBRARY'],
+  [{OS: 'android', Version: 28}, 'android.permission.WRITE_EXTERNAL_STORAGE'],
+])(
+  'requests the permission to save a picture on %j',
+  async (platform, expectedPermission) => {
+    const library = createLibrary('denied', 'granted');
+
+    await createNativePermissions(library, platform).requestPermission(
+      'photoLibrary',
+    );
+
+    expect(library.requestMultiple).toHaveBeenCalledWith([expectedPermission]);
+  },
+);
+
+it('requests nothing to save a picture from Android API 29', async () => {
   const library = createLibrary('denied', 'denied');
 
-  await createNativePermissions(library, ios).requestPermission('photoLibrary');
+  await createNativePermissions(library, {
+    OS: 'android',
+    Version: 29,
+  }).requestPermission('photoLibrary');
 
   expect(library.requestMultiple).not.toHaveBeenCalled();
 });

@@ -17,11 +17,8 @@ export type PermissionsLibrary = Pick<
 type HostPlatform = {OS: string; Version: string | number};
 
 const firstApiLevelWithBluetoothPermissions = 31;
+const firstApiLevelWithScopedStorage = 29;
 
-/**
- * The system photo picker needs no permission, and neither platform has an API
- * for the local network permission, so those two lists are empty.
- */
 function listNativePermissions(
   name: PermissionName,
   platform: HostPlatform,
@@ -45,7 +42,15 @@ function listNativePermissions(
           ]
         : ['android.permission.ACCESS_FINE_LOCATION'];
     case 'photoLibrary':
+      // For saving only: the system picker needs no permission.
+      if (isIos) {
+        return ['ios.permission.PHOTO_LIBRARY'];
+      }
+      return Number(platform.Version) >= firstApiLevelWithScopedStorage
+        ? []
+        : ['android.permission.WRITE_EXTERNAL_STORAGE'];
     case 'localNetwork':
+      // Neither platform has an API for it.
       return [];
   }
 }

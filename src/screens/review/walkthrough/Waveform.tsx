@@ -38,7 +38,7 @@ export function Waveform({levels = [], positionMs, durationMs, onSeek}: Props) {
       ))}
       <Slider
         tapToSeek
-        aria-label={t('reviews.walkthrough.position')}
+        accessibilityLabel={t('reviews.walkthrough.position')}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}

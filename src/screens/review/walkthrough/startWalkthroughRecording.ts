@@ -15,6 +15,9 @@ type Options = {
   onLimitReached(): void;
 };
 
+/** iOS stops the recorder and its reports during a phone call, with no event. */
+const MAX_EXTRAPOLATION_MS = 1000;
+
 export type WalkthroughRecording = {
   getPositionMs(): number;
   recordDrawing(drawing: FrameDrawing): void;
@@ -36,10 +39,11 @@ export async function startWalkthroughRecording({
   /** Extrapolates between the recorder's reports, and never decreases. */
   function getPositionMs(): number {
     if (lastReport) {
-      positionMs = Math.max(
-        positionMs,
-        lastReport.positionMs + Date.now() - lastReport.receivedAtMs,
+      const elapsedMs = Math.min(
+        Date.now() - lastReport.receivedAtMs,
+        MAX_EXTRAPOLATION_MS,
       );
+      positionMs = Math.max(positionMs, lastReport.positionMs + elapsedMs);
     }
     return positionMs;
   }
@@ -62,6 +66,8 @@ export async function startWalkthroughRecording({
     async stop() {
       const durationMs = getPositionMs();
       unsubscribe();
+      // On iOS the recorder deactivates the audio session, which would pause the video with no event.
+      player.pause();
       await audioRecorder.stopRecording();
       return {durationMs, walkthrough: events.getWalkthrough()};
     },
