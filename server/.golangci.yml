@@ -21,6 +21,12 @@ linters:
   settings:
     exhaustive:
       default-signifies-exhaustive: true
+    testifylint:
+      # The test client runs in goroutines, where require must not be called.
+      disable: [require-error]
+    thelper:
+      test:
+        begin: false
     nolintlint:
       require-explanation: true
       require-specific: true
@@ -30,6 +36,9 @@ linters:
       # openapi.yaml documents the methods of the generated server interface.
       - path: internal/httpapi/
         text: exported method Handlers\.
+      # Box sizes are checked against the file size before each conversion.
+      - path: internal/media/probe/movie\.go
+        text: G115
       # Tests run commands, read temporary paths and use seeded random numbers.
       - path: (_test\.go|internal/test|benchmark/)
         linters: [gosec]

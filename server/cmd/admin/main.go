@@ -56,7 +56,7 @@ func newRootCommand(environment []string, output io.Writer) *cli.Command {
 			if err != nil {
 				return err
 			}
-			defer database.Close(db) //nolint:errcheck // The work is committed and the process is about to exit.
+			defer database.Close(db)
 			return action(ctx, command, dependencies{db: db, files: media.NewFiles(db, store, slog.Default()), output: output})
 		}
 	}

@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"throughline/server/internal/app"
@@ -15,6 +16,9 @@ import (
 	"throughline/server/internal/jobs"
 	"throughline/server/internal/media/storage"
 )
+
+// The live heap is a few megabytes, so at Go's default of 100 the collector runs many times a second.
+const defaultGCPercent = 300
 
 func main() {
 	var level slog.LevelVar
@@ -34,6 +38,9 @@ func runServer(logger *slog.Logger, level *slog.LevelVar) error {
 		return err
 	}
 	level.Set(settings.LogLevel)
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	jobs.RedirectRedisLog(logger)
 
 	apiListener, err := net.Listen("tcp", settings.ListenAddress)

@@ -2,13 +2,11 @@
 package database
 
 import (
-	"context"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -19,8 +17,6 @@ const (
 	connectTimeout     = 5 * time.Second
 	connectionLifetime = time.Hour
 	connectionIdleTime = 5 * time.Minute
-	// Keeps a multi-row INSERT below PostgreSQL's limit of 65,535 parameters.
-	insertBatchSize = 1000
 )
 
 // ParseURL returns the connection settings of databaseURL.
@@ -43,7 +39,7 @@ func Open(databaseURL string, maxConnections int) (*gorm.DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxLifetime(connectionLifetime)
@@ -54,7 +50,6 @@ func Open(databaseURL string, maxConnections int) (*gorm.DB, error) {
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
 		QueryFields:            true,
-		CreateBatchSize:        insertBatchSize,
 		NowFunc:                GetCurrentTime,
 	})
 	if err != nil {
@@ -75,13 +70,4 @@ func Close(db *gorm.DB) error {
 // GetCurrentTime returns the time in UTC at the millisecond precision of the app's clock.
 func GetCurrentTime() time.Time {
 	return time.Now().UTC().Truncate(time.Millisecond)
-}
-
-func scanTimestampsAsUTC(_ context.Context, conn *pgx.Conn) error {
-	conn.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

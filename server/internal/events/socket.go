@@ -38,7 +38,7 @@ func (h *Hub) ServeSocket(writer http.ResponseWriter, request *http.Request, use
 
 	conn, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
-		return nil //nolint:nilerr // Upgrade has already written the response.
+		return nil // Upgrade has already written the response.
 	}
 	defer conn.Close()
 

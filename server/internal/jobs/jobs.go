@@ -17,8 +17,9 @@ const (
 	retryDelay      = 5 * time.Second
 	shutdownTimeout = 5 * time.Second
 	jobTimeout      = 30 * time.Minute
-	// Every instance enqueues each job. While one copy is queued or running, the others are dropped.
-	uniquenessTTL = 5 * time.Minute
+	// Every instance enqueues each job at the same moment, and the copies are dropped.
+	// A failed or interrupted run blocks its job for this long, so it covers only clock skew.
+	uniquenessTTL = 10 * time.Second
 	concurrency   = 2
 )
 

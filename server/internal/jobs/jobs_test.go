@@ -2,14 +2,13 @@ package jobs
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -34,10 +33,21 @@ func startCountingJob(t *testing.T, redisURL string, onFirstRun func()) *atomic.
 	go func() { runErr <- runner.Run(t.Context()) }()
 	t.Cleanup(func() {
 		assert.NoError(t, <-runErr)
-		inspector := asynq.NewInspector(runner.redisOptions)
-		assert.NoError(t, errors.Join(inspector.DeleteQueue(queue, true), inspector.Close()))
+		deleteQueue(t, runner, queue)
 	})
 	return &runCount
+}
+
+// deleteQueue removes the keys directly, since asynq refuses to delete a queue with an interrupted task.
+func deleteQueue(t *testing.T, runner *Runner, queue string) {
+	t.Helper()
+	client := runner.redisOptions.MakeRedisClient().(redis.UniversalClient)
+	defer client.Close()
+	ctx := context.WithoutCancel(t.Context())
+	for _, key := range client.Keys(ctx, "asynq:{"+queue+"}:*").Val() {
+		require.NoError(t, client.Del(ctx, key).Err())
+	}
+	require.NoError(t, client.SRem(ctx, "asynq:queues", queue).Err())
 }
 
 func waitForRunCount(t *testing.T, runCount *atomic.Int64, expected int64) {

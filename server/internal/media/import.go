@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 
 	"github.com/google/uuid"
@@ -14,7 +15,7 @@ import (
 
 // ImportFile probes a local file and copies it to storage as an upload without an owner.
 func (f *Files) ImportFile(ctx context.Context, path string, probeContent probe.Func) (Upload, error) {
-	source, err := os.Open(path)
+	source, err := os.Open(path) //nolint:gosec // The path is the operator's own argument.
 	if err != nil {
 		return Upload{}, err
 	}
@@ -27,7 +28,7 @@ func (f *Files) ImportFile(ctx context.Context, path string, probeContent probe.
 	if err != nil {
 		return Upload{}, fmt.Errorf("probe %s: %w", path, err)
 	}
-	if _, err := source.Seek(0, 0); err != nil {
+	if _, err := source.Seek(0, io.SeekStart); err != nil {
 		return Upload{}, err
 	}
 

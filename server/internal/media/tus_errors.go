@@ -14,8 +14,19 @@ import (
 // errorInterceptor holds back tusd's plain-text errors, so that they can be sent as problems.
 type errorInterceptor struct {
 	http.ResponseWriter
-	errorStatus int
-	message     strings.Builder
+	connectionWriter http.ResponseWriter
+	errorStatus      int
+	message          strings.Builder
+}
+
+// newErrorInterceptor unwraps Gin's writer now: tusd can set a deadline after
+// the handler has returned, when Gin has given that writer to another request.
+func newErrorInterceptor(writer http.ResponseWriter) *errorInterceptor {
+	interceptor := &errorInterceptor{ResponseWriter: writer, connectionWriter: writer}
+	if wrapper, isWrapper := writer.(interface{ Unwrap() http.ResponseWriter }); isWrapper {
+		interceptor.connectionWriter = wrapper.Unwrap()
+	}
+	return interceptor
 }
 
 func (i *errorInterceptor) WriteHeader(status int) {
@@ -36,7 +47,7 @@ func (i *errorInterceptor) Write(body []byte) (int, error) {
 
 // Unwrap lets tusd set deadlines through http.ResponseController.
 func (i *errorInterceptor) Unwrap() http.ResponseWriter {
-	return i.ResponseWriter
+	return i.connectionWriter
 }
 
 func (i *errorInterceptor) getError() error {

@@ -105,7 +105,7 @@ func (u *Uploads) findOwnUpload(ctx context.Context, ownerID uuid.UUID, uploadID
 }
 
 func (u *Uploads) runHandler(writer http.ResponseWriter, request *http.Request, handle http.HandlerFunc) error {
-	interceptor := &errorInterceptor{ResponseWriter: writer}
+	interceptor := newErrorInterceptor(writer)
 	u.handler.Middleware(handle).ServeHTTP(interceptor, request)
 	return interceptor.getError()
 }

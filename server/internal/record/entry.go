@@ -74,7 +74,7 @@ func WriteTombstones(tx *gorm.DB, ownerID uuid.UUID, kind api.RecordKind, ids ..
 	if len(tombstones) == 0 {
 		return nil
 	}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&tombstones).Error; err != nil {
+	if err := database.InsertRows(tx.Clauses(clause.OnConflict{UpdateAll: true}), tombstones); err != nil {
 		return fmt.Errorf("write %d %s tombstones: %w", len(tombstones), kind, err)
 	}
 	return tx.Model(&owner).Select("revision", "record_bytes").Updates(&owner).Error

@@ -27,10 +27,7 @@ func createAnnotations(tx *gorm.DB, reviewID, authorID uuid.UUID, drawings *[]ap
 			FrameIndex: drawing.FrameIndex, TimestampMs: drawing.TimestampMs, Shapes: drawing.Shapes,
 		}
 	})
-	if len(rows) == 0 {
-		return nil
-	}
-	if err := tx.Create(&rows).Error; err != nil {
+	if err := database.InsertRows(tx, rows); err != nil {
 		return fmt.Errorf("store %d annotations of review %s: %w", len(rows), reviewID, err)
 	}
 	return nil

@@ -26,10 +26,10 @@ const (
 // CancelReview cancels a pending review for its learner, or declines it for its coach.
 func (s *Service) CancelReview(ctx context.Context, userID, id uuid.UUID) (api.Review, error) {
 	return s.changeReview(ctx, userID, id, func(tx *gorm.DB, stored review) error {
-		switch stored.State {
-		case api.ReviewStateCancelled:
+		if stored.State == api.ReviewStateCancelled {
 			return nil
-		case api.ReviewStateReviewed:
+		}
+		if stored.State != api.ReviewStatePending {
 			return newClosedError(stored)
 		}
 		reason := api.CloseReasonCancelled

@@ -98,11 +98,10 @@ func replaceSession(tx *gorm.DB, session shotSession) error {
 	if _, err := record.UpsertRow(tx, session); err != nil {
 		return fmt.Errorf("store shot session %s: %w", session.ID, err)
 	}
-	err := tx.Delete(&shot{}, "owner_id = ? AND session_id = ?", session.OwnerID, session.ID).Error
-	if err != nil || len(session.Shots) == 0 {
-		return err
+	if err := tx.Delete(&shot{}, "owner_id = ? AND session_id = ?", session.OwnerID, session.ID).Error; err != nil {
+		return fmt.Errorf("delete shots of session %s: %w", session.ID, err)
 	}
-	return tx.Create(&session.Shots).Error
+	return database.InsertRows(tx, session.Shots)
 }
 
 func (s shotSession) toAPI() api.ShotSession {

@@ -42,7 +42,7 @@ func StartProxy(tb testing.TB, serviceURL string) *Proxy {
 	return proxy
 }
 
-// SetDown(true) closes every connection and refuses new ones, until SetDown(false).
+// SetDown starts or ends an outage, which closes every connection and refuses new ones.
 func (p *Proxy) SetDown(isDown bool) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()

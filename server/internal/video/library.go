@@ -31,7 +31,7 @@ func (libraryVideo) TableName() string { return "videos" }
 
 // ListLibraryVideos returns one page of published videos.
 func (s *Service) ListLibraryVideos(ctx context.Context, params api.ListLibraryVideosParams) (api.LibraryVideoPage, error) {
-	query := database.FilterBySearch(s.queryLibrary(ctx), params.Query).Order("published_at DESC, id")
+	query := database.FilterBySearch(s.queryLibrary(ctx), params.Query).Order("published_at DESC, videos.id")
 	if params.Category != nil {
 		query = query.Where("category = ?", params.Category)
 	}
@@ -42,12 +42,12 @@ func (s *Service) ListLibraryVideos(ctx context.Context, params api.ListLibraryV
 // GetLibraryVideo returns a published video.
 func (s *Service) GetLibraryVideo(ctx context.Context, id uuid.UUID) (api.LibraryVideo, error) {
 	var stored libraryVideo
-	err := s.queryLibrary(ctx).Take(&stored, "id = ?", id).Error
+	err := s.queryLibrary(ctx).Take(&stored, "videos.id = ?", id).Error
 	return s.convertLibraryVideo(stored), database.MapNotFound(err, "library video", id)
 }
 
 func (s *Service) queryLibrary(ctx context.Context) *gorm.DB {
-	return s.db.WithContext(ctx).Preload("Owner").Where("published_at IS NOT NULL")
+	return s.db.WithContext(ctx).Joins("Owner").Where("published_at IS NOT NULL")
 }
 
 func (s *Service) convertLibraryVideo(stored libraryVideo) api.LibraryVideo {

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 	tusd "github.com/tus/tusd/v2/pkg/handler"
 
+	"throughline/server/internal/config"
 	"throughline/server/internal/media/storage"
 	"throughline/server/internal/testinfra"
 )
@@ -86,6 +87,21 @@ func listFiles(t *testing.T, store storage.Storage, cutoff time.Time) (fileIDs [
 		return nil
 	}))
 	return fileIDs
+}
+
+func TestS3IsConfiguredFromTheEnvironment(t *testing.T) {
+	for name, value := range map[string]string{
+		"AWS_REGION": "eu-west-1", "AWS_ACCESS_KEY_ID": "test", "AWS_SECRET_ACCESS_KEY": "test",
+		"AWS_PROFILE": "", "AWS_EC2_METADATA_DISABLED": "true",
+	} {
+		t.Setenv(name, value)
+	}
+
+	store, err := storage.Open(t.Context(), config.Storage{S3Bucket: testinfra.S3Bucket, S3Endpoint: testinfra.StartS3Server(t)})
+
+	require.NoError(t, err)
+	fileID, _ := storeFile(t, store)
+	assert.Equal(t, content, readText(t, openFile(t, store, fileID), 100))
 }
 
 func TestPartialUploadReportsItsOffset(t *testing.T) {
