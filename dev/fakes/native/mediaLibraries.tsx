@@ -68,13 +68,14 @@ export const images = {
 export const seekVideo = jest.fn<void, Parameters<VideoRef['seek']>>();
 
 type VideoProps = ReactVideoProps & {
-  ref?: Ref<Pick<VideoRef, 'pause' | 'seek'>>;
+  ref?: Ref<Pick<VideoRef, 'pause' | 'resume' | 'seek'>>;
 };
 
 /** Loads at once, and completes each seek at once. */
 export function Video({ref, onLoad, onSeek}: VideoProps) {
   useImperativeHandle(ref, () => ({
     pause() {},
+    resume() {},
     seek(seekTime, tolerance) {
       seekVideo(seekTime, tolerance);
       onSeek?.({seekTime, currentTime: seekTime});

@@ -13,7 +13,7 @@ export const permissions = {
   photoLibrary: {
     title: 'Photo access is off',
     reason:
-      'Throughline needs your photo library to import swings and pictures. Turn it on in Settings.',
+      'Throughline needs your photo library to save pictures. Turn it on in Settings.',
   },
   localNetwork: {
     title: 'Local network access is off',

@@ -31,6 +31,9 @@ export const reviews = {
   quotedNote: '“%{note}”',
   status: {
     waitingForCoach: 'Waiting for coach',
+    finishing: 'Finishing',
+    cancelling: 'Cancelling',
+    declining: 'Declining',
     waitingForYou: 'Waiting for you',
     reviewed: 'Reviewed',
     reviewedBy: 'Reviewed by %{name}',
@@ -49,6 +52,8 @@ export const reviews = {
   declineTitle: 'Decline this review?',
   declineMessage:
     '%{name} will see that you declined. Your comment, drawings and recording will be deleted.',
+  unavailableTitle: 'This review is gone',
+  unavailableMessage: 'It was deleted, or it’s no longer public.',
   closedTitle: 'This review is closed',
   closedMessages: {
     cancelled:

@@ -1,14 +1,11 @@
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
-import {PermissionSheet} from 'components/PermissionSheet';
 import {useAppDispatch} from 'data/hooks';
 import {removeAvatar, setAvatar} from 'data/session/profileThunks';
 import type {User} from 'data/session/sessionSlice';
-import {usePermission} from 'hooks/usePermission';
 import {useRequestFeedback} from 'hooks/useRequestFeedback';
 import {t} from 'i18n';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import {useState} from 'react';
 import {View} from 'react-native';
 import {useServices} from 'services/ServicesContext';
 import {styles} from './styles';
@@ -18,15 +15,9 @@ const avatarSidePx = 512;
 export function AvatarEditor({user}: {user: User}) {
   const dispatch = useAppDispatch();
   const {fileStore, photoLibrary} = useServices();
-  const {requestPermission} = usePermission('photoLibrary');
   const {isPending, trackRequest} = useRequestFeedback();
-  const [isDenialVisible, setIsDenialVisible] = useState(false);
 
   const changeAvatar = async () => {
-    if (!(await requestPermission())) {
-      setIsDenialVisible(true);
-      return;
-    }
     const image = await photoLibrary.pickImage(avatarSidePx);
     if (image) {
       await dispatch(setAvatar(image.path)).finally(() =>
@@ -61,11 +52,6 @@ export function AvatarEditor({user}: {user: User}) {
           />
         ) : null}
       </View>
-      <PermissionSheet
-        name="photoLibrary"
-        isVisible={isDenialVisible}
-        onClose={() => setIsDenialVisible(false)}
-      />
     </View>
   );
 }

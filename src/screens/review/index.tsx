@@ -8,11 +8,32 @@ import {ReviewVideo} from './ReviewVideo';
 import {useReviewViewModel} from './useReviewViewModel';
 
 export function ReviewScreen() {
-  const {review, role, error, retry, openCancelledReviews} =
-    useReviewViewModel();
+  const {
+    review,
+    role,
+    isUnavailable,
+    error,
+    retry,
+    goBack,
+    openCancelledReviews,
+  } = useReviewViewModel();
 
   if (review?.videoUrl) {
     return <ReviewVideo key={review.id} review={review} role={role} />;
+  }
+  if (isUnavailable) {
+    return (
+      <Screen
+        variant="fullScreen"
+        header={<ScreenHeader title={t('reviews.review')} />}>
+        <EmptyState
+          icon={Ban}
+          title={t('reviews.unavailableTitle')}
+          message={t('reviews.unavailableMessage')}
+          action={{label: t('common.back'), onPress: goBack}}
+        />
+      </Screen>
+    );
   }
   return (
     <Screen

@@ -1,3 +1,4 @@
+import {getErrorCode} from 'data/api/apiError';
 import {useGetReviewQuery, type Review} from 'data/api/reviewsApi';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {deleteDraft} from 'data/reviews/reviewDraftThunks';
@@ -22,12 +23,11 @@ export function useReviewViewModel() {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const {reviewId} = useRouteParams<'Review'>();
-  const {
-    currentData: review,
-    error,
-    isFetching,
-    refetch,
-  } = useGetReviewQuery(reviewId);
+  const {currentData, error, isFetching, refetch} = useGetReviewQuery(reviewId);
+  // RTK Query keeps the last response after a failed refetch.
+  const isUnavailable =
+    error !== undefined && getErrorCode(error) === 'not_found';
+  const review = isUnavailable ? undefined : currentData;
   const role = getRole(review, useAppSelector(selectUserId));
   const isDraftObsolete = role === 'coach' && review?.state !== 'pending';
 
@@ -40,6 +40,8 @@ export function useReviewViewModel() {
   return {
     review,
     role,
+    isUnavailable,
+    goBack: () => navigation.goBack(),
     error: isFetching ? undefined : error,
     retry: refetch,
     openCancelledReviews: () =>

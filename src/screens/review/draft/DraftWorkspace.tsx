@@ -1,3 +1,4 @@
+import {Button} from 'components/Button';
 import {CancelReviewSheet} from 'components/CancelReviewSheet';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {QueueEntryStatus} from 'components/QueueEntryStatus';
@@ -45,6 +46,13 @@ export function DraftWorkspace({
       voiceActivity={isRecording ? 'recording' : replayActivity}
       menuActions={closure ? [] : menuActions}>
       {closure && <QueueEntryStatus entry={closure} />}
+      {closure?.status === 'failed' && (
+        <Button
+          variant="secondary"
+          label={t('common.keepEditing')}
+          onPress={viewModel.discardClosure}
+        />
+      )}
       {isRecording && <RecordingCard recorder={recorder} />}
       {!closure && !isRecording && (
         <DraftPanel review={review} viewModel={viewModel} />

@@ -1,5 +1,6 @@
 import {showToast} from 'components/Toast';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
+import {discardItem} from 'data/outbox/outboxThunks';
 import {selectDraftContent} from 'data/reviews/reviewDraftsSlice';
 import {
   deleteDraftRecording,
@@ -73,6 +74,7 @@ export function useDraftViewModel(reviewId: string, video: VideoFile) {
     replay,
     waveform: walkthrough?.waveform,
     sendFeedback,
+    discardClosure: () => closure && dispatch(discardItem(closure.key)),
     setComment: (comment: string) => dispatch(updateDraft(reviewId, {comment})),
     deleteRecording: () => dispatch(deleteDraftRecording(reviewId)),
   };
