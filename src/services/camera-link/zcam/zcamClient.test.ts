@@ -56,3 +56,15 @@ it.each([
     code,
   });
 });
+
+it('forbids a cached reply to a command', async () => {
+  let cacheControl: string | undefined;
+  const client = await connectTo((request, response) => {
+    cacheControl = request.headers['cache-control'];
+    response.end('{"code":0}');
+  });
+
+  await client.sendCommand('/ctrl/rec?action=start');
+
+  expect(cacheControl).toBe('no-cache');
+});

@@ -52,6 +52,8 @@ export function createZcamClient(address: CameraAddress): ZcamClient {
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
     timeout: REQUEST_TIMEOUT_MS,
+    // Commands are GET requests, which iOS may otherwise answer from its URL cache.
+    headers: {'Cache-Control': 'no-cache'},
     proxy: false,
     validateStatus: null,
   });
