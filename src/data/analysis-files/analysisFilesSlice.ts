@@ -11,13 +11,13 @@ export const analysisFilesSlice = createSlice({
     analysisFileStored(state, {payload}: PayloadAction<AnalysisFile>) {
       state[payload.videoId] = payload;
     },
-    analysisFileRemoved(state, action: PayloadAction<string>) {
-      delete state[action.payload];
+    analysisFilesRemoved(state, action: PayloadAction<string[]>) {
+      action.payload.forEach(videoId => delete state[videoId]);
     },
   },
 });
 
-export const {analysisFileStored, analysisFileRemoved} =
+export const {analysisFileStored, analysisFilesRemoved} =
   analysisFilesSlice.actions;
 
 /** Changes whenever the analysis does, also through sync. */

@@ -1,6 +1,7 @@
-import {createFieldGuard} from 'data/persistence/createFieldGuard';
 import type {SyncState} from 'data/records/types';
+import {isFrameDrawing} from 'features/drawing/drawingGuards';
 import type {FrameDrawing} from 'features/drawing/types';
+import {createFieldGuard, isString} from 'features/validation/guards';
 
 export type Annotation = FrameDrawing & {
   id: string;
@@ -12,19 +13,18 @@ export type Annotation = FrameDrawing & {
 };
 
 const hasAnnotationFields = createFieldGuard({
-  id: 'string',
-  videoId: 'string',
-  frameIndex: 'number',
-  timestampMs: 'number',
-  shapes: 'object',
-  updatedAt: 'string',
+  id: isString,
+  videoId: isString,
+  updatedAt: isString,
 });
 
 /** Returns undefined if `text` is absent or corrupt. */
 export function parseAnnotation(text = ''): Annotation | undefined {
   try {
     const value: unknown = JSON.parse(text);
-    return hasAnnotationFields(value) ? (value as Annotation) : undefined;
+    return hasAnnotationFields(value) && isFrameDrawing(value)
+      ? (value as Annotation)
+      : undefined;
   } catch {
     return undefined;
   }

@@ -1,4 +1,4 @@
-import {createRequest} from 'data/api/createRequest';
+import {createRequest, type ApiRequest} from 'data/api/createRequest';
 import type {Schemas} from 'data/api/types';
 import type {Attempt} from 'data/outbox/createAttempt';
 import type {OperationOf} from 'data/outbox/operation';
@@ -29,6 +29,16 @@ export function storeRemoteAnnotations(
   };
 }
 
+export function createAnnotationRequest(
+  {id, videoId, frameIndex, timestampMs, shapes, updatedAt}: Annotation,
+  mutationId: string,
+): ApiRequest<Schemas['Annotation']> {
+  return createRequest('put', '/annotations/{id}', {
+    id,
+    body: {videoId, frameIndex, timestampMs, shapes, mutationId, updatedAt},
+  });
+}
+
 export async function sendAnnotation(
   attempt: Attempt,
   {id, videoId}: OperationOf<'saveAnnotation'>,
@@ -36,14 +46,8 @@ export async function sendAnnotation(
   await attempt.commit(
     mutationId => {
       const text = attempt.getState().annotations[videoId]?.[id];
-      const {frameIndex, timestampMs, shapes, updatedAt} = requireRecord(
-        parseAnnotation(text),
-        id,
-      );
-      return createRequest('put', '/annotations/{id}', {
-        id,
-        body: {videoId, frameIndex, timestampMs, shapes, mutationId, updatedAt},
-      });
+      const annotation = requireRecord(parseAnnotation(text), id);
+      return createAnnotationRequest(annotation, mutationId);
     },
     remote => attempt.dispatch(storeRemoteAnnotations([remote])),
   );

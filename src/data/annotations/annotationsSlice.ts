@@ -20,14 +20,16 @@ export const annotationsSlice = createSlice({
     annotationsStored(state, action: PayloadAction<Annotation[]>) {
       action.payload.forEach(annotation => storeAnnotation(state, annotation));
     },
-    annotationRemoved(
+    annotationsRemoved(
       state,
-      {payload}: PayloadAction<Pick<Annotation, 'id' | 'videoId'>>,
+      action: PayloadAction<Pick<Annotation, 'id' | 'videoId'>[]>,
     ) {
-      const group = state[payload.videoId] ?? {};
-      delete group[payload.id];
-      if (Object.keys(group).length === 0) {
-        delete state[payload.videoId];
+      for (const {id, videoId} of action.payload) {
+        const group = state[videoId] ?? {};
+        delete group[id];
+        if (Object.keys(group).length === 0) {
+          delete state[videoId];
+        }
       }
     },
   },
@@ -45,4 +47,4 @@ export const annotationsSlice = createSlice({
     }),
 });
 
-export const {annotationsStored, annotationRemoved} = annotationsSlice.actions;
+export const {annotationsStored, annotationsRemoved} = annotationsSlice.actions;

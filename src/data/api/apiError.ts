@@ -35,7 +35,13 @@ function isFailure(error: unknown): error is Failure {
   return typeof error === 'object' && error !== null && 'retryAfterMs' in error;
 }
 
+/** A proxy answers with these, and with no problem code, while the server is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
 function getDefaultCode(status: number): ErrorCode {
+  if (GATEWAY_STATUSES.includes(status)) {
+    return 'service_unavailable';
+  }
   return status >= 500 ? 'internal_error' : 'unknown';
 }
 

@@ -5,6 +5,7 @@ import {
 import {
   MAX_SHOTS_PER_SESSION,
   selectShotSession,
+  selectShotSessions,
   type ShotSession,
 } from 'data/shot-sessions/shotSessionsSlice';
 import type {AppThunk} from 'data/store/types';
@@ -49,6 +50,16 @@ export function endSession(session: ShotSession): AppThunk<Promise<void>> {
   return (dispatch, _getState, {flushStorage}) => {
     dispatch(markEnded(session));
     return flushStorage();
+  };
+}
+
+/** Only the newest unsaved session is shown, and adopting a visitor's can make two. */
+export function endEarlierSessions(): AppThunk {
+  return (dispatch, getState) => {
+    selectShotSessions(getState())
+      .filter(session => session.endedAt === null)
+      .slice(1)
+      .forEach(session => dispatch(markEnded(session)));
   };
 }
 

@@ -16,6 +16,8 @@ export type Operation =
   | {kind: 'saveVideo'; id: string}
   | {kind: 'deleteVideo'; id: string}
   | {kind: 'saveAnnotation'; id: string; videoId: string}
+  // `id` names a video on which a visitor drew.
+  | {kind: 'saveAdoptedAnnotations'; id: string}
   | {kind: 'saveAnalysis'; id: string}
   | {kind: 'saveImage'; id: string}
   | {kind: 'deleteImage'; id: string}
@@ -50,6 +52,7 @@ const SUBJECTS: Record<OperationKind, string> = {
   saveVideo: 'video',
   deleteVideo: 'video',
   saveAnnotation: 'annotation',
+  saveAdoptedAnnotations: 'adoptedAnnotations',
   saveAnalysis: 'analysis',
   saveImage: 'image',
   deleteImage: 'image',

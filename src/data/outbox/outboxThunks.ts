@@ -35,7 +35,12 @@ export function discardItem(key: string): AppThunk {
     if (operation.kind === 'saveVideo' && video?.isBackedUp === false) {
       dispatch(videosStored([{...video, isPublic: false}]));
     }
-    // Pulls skipped the record while it was queued.
-    dispatch(cursorsReset());
+    // Pulls skipped the record while it was queued. They do not include reviews.
+    if (
+      operation.kind !== 'completeReview' &&
+      operation.kind !== 'cancelReview'
+    ) {
+      dispatch(cursorsReset());
+    }
   };
 }

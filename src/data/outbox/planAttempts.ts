@@ -1,3 +1,4 @@
+import type {ErrorCode} from 'data/api/apiError';
 import type {RootState} from 'data/store/types';
 import {INITIAL_ATTEMPT} from './attemptsSlice';
 import type {Operation} from './operation';
@@ -13,6 +14,16 @@ const CONCURRENCY: Record<Pool, number> = {
   review: 2,
   image: 2,
 };
+
+/** These failures do not depend on the item, so the other items would get them too. */
+const OUTAGE_CODES: (ErrorCode | null)[] = [
+  'unreachable',
+  'service_unavailable',
+  'rate_limited',
+];
+
+/** Once this many items have failed with an outage code, items that have not been tried wait. */
+const MAX_OUTAGE_FAILURES = 10;
 
 export type Plan = {
   ready: {item: OutboxItem; pool: Pool}[];
@@ -39,6 +50,21 @@ function dependsOnCancellations({kind}: Operation): boolean {
   return kind === 'submitReview' || kind === 'deleteVideo';
 }
 
+function listUnblockedItems(state: RootState): OutboxItem[] {
+  const items = selectOutboxItems(state).filter(item => !item.errorCode);
+  return items.some(item => item.operation.kind === 'cancelReview')
+    ? items.filter(item => !dependsOnCancellations(item.operation))
+    : items;
+}
+
+function hasOutage({attempts}: RootState, items: OutboxItem[]): boolean {
+  const failedItems = items.filter(({key}) => {
+    const {failureCount, lastErrorCode} = attempts[key] ?? INITIAL_ATTEMPT;
+    return failureCount > 0 && OUTAGE_CODES.includes(lastErrorCode);
+  });
+  return failedItems.length >= MAX_OUTAGE_FAILURES;
+}
+
 /** Chooses the items to start now, oldest first. `running` maps an item's key to its pool. */
 export function planAttempts(
   state: RootState,
@@ -49,19 +75,17 @@ export function planAttempts(
   if (!state.connectivity.hasNetwork) {
     return plan;
   }
-  const items = selectOutboxItems(state).filter(item => !item.errorCode);
-  const hasCancellation = items.some(
-    item => item.operation.kind === 'cancelReview',
-  );
+  const items = listUnblockedItems(state);
+  const isOutage = hasOutage(state, items);
   const capacity = {...CONCURRENCY};
   running.forEach(({pool}) => capacity[pool]--);
 
   for (const item of items) {
-    const isBlocked = hasCancellation && dependsOnCancellations(item.operation);
-    if (isBlocked || running.has(item.key)) {
+    const attempt = state.attempts[item.key] ?? INITIAL_ATTEMPT;
+    const awaitsRecovery = isOutage && attempt.failureCount === 0;
+    if (awaitsRecovery || running.has(item.key)) {
       continue;
     }
-    const attempt = state.attempts[item.key] ?? INITIAL_ATTEMPT;
     const retryMs = Math.max(attempt.backoffEndMs, attempt.retryAfterEndMs);
     const pool = getPool(state, item.operation);
     if (retryMs > nowMs) {

@@ -23,10 +23,13 @@ function listPossibleSaves(state: RootState): Save[] {
     ...listSaves(state.videos, 'saveAnalysis'),
     ...listSaves(state.savedImages, 'saveImage'),
     ...listSaves(state.shotSessions, 'saveShotSession'),
-    ...listAllAnnotations(state).map(({id, videoId, authorId}): Save => ({
-      ownerId: authorId,
-      operation: {kind: 'saveAnnotation', id, videoId},
-    })),
+    ...listAllAnnotations(state).flatMap(({id, videoId, authorId}): Save[] => [
+      {ownerId: authorId, operation: {kind: 'saveAnnotation', id, videoId}},
+      {
+        ownerId: authorId,
+        operation: {kind: 'saveAdoptedAnnotations', id: videoId},
+      },
+    ]),
     ...Object.keys(state.monitorSettings).map((id): Save => ({
       ownerId: id,
       operation: {kind: 'saveMonitorSettings', id},

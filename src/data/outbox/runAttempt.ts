@@ -1,4 +1,4 @@
-import {annotationRemoved} from 'data/annotations/annotationsSlice';
+import {annotationsRemoved} from 'data/annotations/annotationsSlice';
 import {
   getErrorCode,
   isTransient,
@@ -39,7 +39,7 @@ function removeDeletedRecord({dispatch, getItem, userId}: Attempt): void {
       dispatch(removeLocalVideo(userId, operation.id));
       break;
     case 'saveAnnotation':
-      dispatch(annotationRemoved(operation));
+      dispatch(annotationsRemoved([operation]));
       break;
     case 'saveImage':
       dispatch(removeLocalImage(operation.id));

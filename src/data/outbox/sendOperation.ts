@@ -1,5 +1,6 @@
 import {sendAnalysis} from 'data/analysis-files/analysisSync';
 import {sendAnnotation} from 'data/annotations/annotationSync';
+import {sendAdoptedAnnotations} from 'data/annotations/sendAdoptedAnnotations';
 import {sendMonitorSettings} from 'data/monitor-settings/monitorSettingsSync';
 import {
   sendCancellation,
@@ -26,6 +27,7 @@ const SENDERS: Senders = {
   saveVideo: sendVideo,
   deleteVideo: sendVideoDeletion,
   saveAnnotation: sendAnnotation,
+  saveAdoptedAnnotations: sendAdoptedAnnotations,
   saveAnalysis: sendAnalysis,
   saveImage: sendImage,
   deleteImage: sendImageDeletion,

@@ -1,8 +1,13 @@
 import {loadVideoAnalysis} from 'data/analysis-files/analysisFileThunks';
 import {selectDrawings} from 'data/annotations/annotationSelectors';
+import {selectCaptureSettings} from 'data/capture/captureSlice';
+import {selectCacheEntries} from 'data/media/mediaCacheSlice';
 import {selectMonitorSettings} from 'data/monitor-settings/monitorSettingsSlice';
+import {selectPairedDevice} from 'data/monitor/monitorSlice';
 import {selectUnits} from 'data/preferences/preferencesSlice';
+import {loadDraftWalkthrough} from 'data/reviews/reviewDraftThunks';
 import {selectPendingReviewCount} from 'data/reviews/reviewSelectors';
+import {selectSeenReviewedCount} from 'data/reviews/seenReviewsSlice';
 import {selectSavedImages} from 'data/saved-images/savedImagesSlice';
 import {selectUser} from 'data/session/sessionSelectors';
 import {selectShotSessions} from 'data/shot-sessions/shotSessionsSlice';
@@ -68,7 +73,9 @@ it("keeps a video's drawings, analysis and last frame", async () => {
     {frameIndex: 12, shapes: [{id: 'plane'}]},
   ]);
   expect(await phone.dispatch(loadVideoAnalysis(video.id))).toMatchObject({
-    keyPositions: null,
+    keyPositions: {impact: {frameIndex: 26}},
+    ball: {landingPoint: {x: 0.95}},
+    traces: {clubHead: {points: [{confidence: 1}, {confidence: 0.9}]}},
   });
   expect(selectLastFrameIndex(state, video.id)).toBe(12);
 });
@@ -77,6 +84,48 @@ it('keeps the shot sessions', () => {
   expect(selectShotSessions(phone.getState())).toMatchObject([
     {shots: [{spinRpm: 6500}]},
   ]);
+});
+
+it('keeps the capture settings', () => {
+  expect(selectCaptureSettings(phone.getState())).toEqual({
+    fps: 120,
+    position: 'front',
+    countdownSeconds: 5,
+    phoneBallCenter: {x: 0.4, y: 0.8},
+    cameraBallCenter: {x: 0.6, y: 0.7},
+    cameraAddress: {host: '10.98.32.1', port: 80},
+  });
+});
+
+it('keeps the paired launch monitor', () => {
+  expect(selectPairedDevice(phone.getState())?.name).toBe('Approach R10');
+});
+
+it('keeps the list of downloaded videos', () => {
+  expect(selectCacheEntries(phone.getState())).toMatchObject([
+    {kind: 'library', title: 'Gate drill', sizeBytes: 28_942},
+  ]);
+});
+
+it('keeps the count of seen reviews', () => {
+  expect(selectSeenReviewedCount(phone.getState())).toBe(3);
+});
+
+it("keeps a coach's draft", () => {
+  expect(Object.values(phone.getState().reviewDrafts)).toMatchObject([
+    {comment: 'Turn more', drawings: [{shapes: [{angleDeg: 90}]}]},
+  ]);
+});
+
+it("keeps a draft's walkthrough", async () => {
+  const [{recording}] = Object.values(phone.getState().reviewDrafts);
+
+  expect(
+    recording && (await phone.dispatch(loadDraftWalkthrough(recording))),
+  ).toMatchObject({
+    playbackEvents: [{isPlaying: true}, {frameIndex: 7}],
+    drawingEvents: [{timeMs: 900}],
+  });
 });
 
 it('counts the sent review and the queued one as pending', () => {

@@ -1,11 +1,11 @@
+import {createFieldGuard, isString} from 'features/validation/guards';
 import {createMemoryKeyValueStorage} from '../../../dev/fakes/memoryKeyValueStorage';
-import {createFieldGuard} from './createFieldGuard';
 import {loadState} from './loadState';
 import type {Migration} from './migrations';
 import {createJsonCodec, groupedTextCodec} from './sliceCodec';
 
 const CODECS = {
-  notes: createJsonCodec(createFieldGuard({text: 'string'})),
+  notes: createJsonCodec(createFieldGuard({text: isString})),
   groups: groupedTextCodec,
 };
 

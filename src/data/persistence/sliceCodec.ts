@@ -26,7 +26,7 @@ function listChangedKeys(previous: SliceState, next: SliceState): string[] {
 
 /** Stores each top-level key of a slice as one JSON row. */
 export function createJsonCodec(
-  isValid: (value: unknown, rowKey: string) => boolean = () => true,
+  isValid: (value: unknown, rowKey: string) => boolean,
 ): SliceCodec {
   return {
     encodeChanges(previous, next) {
@@ -39,7 +39,7 @@ export function createJsonCodec(
     decodeRow(state, rowKey, text) {
       const value: unknown = JSON.parse(text);
       if (!isValid(value, rowKey)) {
-        throw new Error(`Row ${rowKey} lacks a required field`);
+        throw new Error(`Row ${rowKey} has a missing or invalid field`);
       }
       // Immer's deep freeze stops at a frozen object, which keeps the first edit fast.
       state[rowKey] = Object.freeze(value);

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {syncStateChanged, type OperationKind} from 'data/outbox/operation';
+import {accountDeleted} from 'data/session/sessionSlice';
 import type {OwnedRecord} from './types';
 
 /** A slice of records by ID, whose `syncState` follows the outbox items of `saveKind`. */
@@ -21,11 +22,19 @@ export function createRecordSlice<StoredRecord extends OwnedRecord>(
       },
     },
     extraReducers: builder =>
-      builder.addCase(syncStateChanged, (state, {payload}) => {
-        const record = state[payload.operation.id];
-        if (payload.operation.kind === saveKind && record) {
-          record.syncState = payload.syncState;
-        }
-      }),
+      builder
+        .addCase(syncStateChanged, (state, {payload}) => {
+          const record = state[payload.operation.id];
+          if (payload.operation.kind === saveKind && record) {
+            record.syncState = payload.syncState;
+          }
+        })
+        .addCase(accountDeleted, (state, {payload}) => {
+          for (const {id, ownerId} of Object.values(state)) {
+            if (ownerId === payload.userId) {
+              delete state[id];
+            }
+          }
+        }),
   });
 }

@@ -1,5 +1,6 @@
+import {isAnyOf} from '@reduxjs/toolkit';
 import {reviewsApi} from 'data/api/reviewsApi';
-import {signedOut} from 'data/session/sessionSlice';
+import {accountDeleted, signedOut} from 'data/session/sessionSlice';
 import type {AppStartListening, AppThunk} from 'data/store/types';
 import {CACHE_DIRECTORY} from 'services/file-store/paths';
 
@@ -30,7 +31,7 @@ export function registerReviewAudioListeners(
   startListening: AppStartListening,
 ): void {
   startListening({
-    actionCreator: signedOut,
+    matcher: isAnyOf(signedOut, accountDeleted),
     effect: (_action, {extra}) =>
       extra.services.fileStore.remove(AUDIO_CACHE_DIRECTORY),
   });

@@ -1,3 +1,4 @@
+import {removeFiles} from 'data/records/removeFiles';
 import dayjs from 'dayjs';
 import {selectAccountKey} from 'data/session/sessionSelectors';
 import {accountDeleted} from 'data/session/sessionSlice';
@@ -12,6 +13,7 @@ import {
 import {
   draftRemoved,
   draftSaved,
+  EMPTY_CONTENT,
   selectDraftContent,
   type DraftContent,
   type DraftRecording,
@@ -31,12 +33,14 @@ export function updateDraft(
   changes: Partial<DraftContent>,
 ): AppThunk {
   return (dispatch, getState) => {
+    const state = getState();
+    // The session can expire during a recording, which is then saved after the sign-out.
+    const coachId = state.session.lastUserId ?? selectAccountKey(state);
+    const draft: ReviewDraft | undefined = state.reviewDrafts[reviewId];
     dispatch(
       draftSaved({
-        ...selectDraftContent(getState(), reviewId),
+        ...(draft ?? {...EMPTY_CONTENT, reviewId, coachId}),
         ...changes,
-        reviewId,
-        coachId: selectAccountKey(getState()),
         updatedAt: new Date().toISOString(),
       }),
     );
@@ -67,28 +71,30 @@ export function saveDraftRecording(
   };
 }
 
+/** Resolves to null if the events are unreadable. The voice comment works without them. */
 export function loadDraftWalkthrough(
   recording: DraftRecording,
 ): AppThunk<Promise<Walkthrough | null>> {
-  return async (_dispatch, _getState, {services}) =>
-    parseWalkthrough(
-      JSON.parse(await services.fileStore.readText(recording.eventsPath)),
-    );
+  return (_dispatch, _getState, {services}) =>
+    services.fileStore
+      .readText(recording.eventsPath)
+      .then(text => parseWalkthrough(JSON.parse(text)))
+      .catch(() => null);
 }
 
 export function deleteDraftRecording(
   reviewId: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services}) => {
+  return dispatch => {
     dispatch(updateDraft(reviewId, {recording: null}));
-    await services.fileStore.remove(getDraftDirectory(reviewId));
+    return dispatch(removeFiles([getDraftDirectory(reviewId)]));
   };
 }
 
 export function deleteDraft(reviewId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services}) => {
+  return dispatch => {
     dispatch(draftRemoved(reviewId));
-    await services.fileStore.remove(getDraftDirectory(reviewId));
+    return dispatch(removeFiles([getDraftDirectory(reviewId)]));
   };
 }
 

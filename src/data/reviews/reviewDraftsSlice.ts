@@ -22,7 +22,7 @@ export type ReviewDraft = DraftContent & {
   updatedAt: string;
 };
 
-const EMPTY_CONTENT: DraftContent = {
+export const EMPTY_CONTENT: DraftContent = {
   comment: '',
   drawings: [],
   recording: null,

@@ -10,8 +10,10 @@ import {uploadAttachment} from 'data/outbox/uploadAttachment';
 import {uploadVideoFiles} from 'data/outbox/uploadVideoFiles';
 import {selectUser} from 'data/session/sessionSelectors';
 import type {AppThunk} from 'data/store/types';
+import {throwIfAborted} from 'features/media/mediaError';
 import {pendingReviewsReceived, reviewReceived} from './pendingReviewsSlice';
 import type {CompletionBody, SubmissionBody} from './reviewBodies';
+import {reviewedCountReceived} from './seenReviewsSlice';
 
 export function invalidateReview(id: string): AppThunk {
   return dispatch => {
@@ -31,6 +33,12 @@ export function refreshPendingReviews(): AppThunk<Promise<void>> {
         createRequest('get', '/reviews', {query: {state: 'pending'}}),
       );
       dispatch(pendingReviewsReceived({userId: user.id, reviews: data.items}));
+      dispatch(
+        reviewedCountReceived({
+          userId: user.id,
+          reviewedCount: data.counts.reviewed,
+        }),
+      );
     });
 }
 
@@ -47,9 +55,11 @@ async function commitReview(
   attempt: Attempt,
   request: ApiRequest<Review>,
 ): Promise<void> {
-  const {dispatch, userId} = attempt;
+  const {apiClient, dispatch, userId} = attempt;
   const review = await attempt.runSyncExclusive(async () => {
-    const {data} = await attempt.send(request);
+    throwIfAborted(attempt.signal);
+    // Sent without the signal: after an abort, a cancellation could reach the server before its submission.
+    const {data} = await apiClient.send(userId, request);
     dispatch(reviewReceived({userId, review: data}));
     return data;
   });

@@ -173,6 +173,25 @@ describe('cancelReview', () => {
     expect(listReviews()).toMatchObject([{state: 'cancelled'}]);
   });
 
+  it('cancels a submission that the server is still processing', async () => {
+    learner.intercept((config, send) => {
+      if (config.method !== 'post' || config.url !== '/reviews') {
+        return send(config);
+      }
+      // An abort ends the phone's request, but not the server's transaction.
+      return new Promise((resolve, reject) => {
+        config.signal?.addEventListener?.('abort', reject);
+        setTimeout(() => resolve(send({...config, signal: undefined})), 1000);
+      });
+    });
+    const reviewId = await submitAndSend();
+
+    learner.dispatch(cancelReview(reviewId));
+    await advanceTime(2000);
+
+    expect(listReviews()).toMatchObject([{state: 'cancelled'}]);
+  });
+
   it('withdraws a submission that the server refused', async () => {
     const reviewId = await submitVideo(learner, videoId, learner.user);
     await advanceTime();

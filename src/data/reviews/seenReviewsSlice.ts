@@ -14,6 +14,15 @@ export const seenReviewsSlice = createSlice({
     ) {
       state[payload.userId] = payload.reviewedCount;
     },
+    /** Deleting a coach's account lowers the count. A higher seen count would hide the next badge. */
+    reviewedCountReceived(
+      state,
+      {payload}: PayloadAction<{userId: string; reviewedCount: number}>,
+    ) {
+      if (state[payload.userId] > payload.reviewedCount) {
+        state[payload.userId] = payload.reviewedCount;
+      }
+    },
   },
   extraReducers: builder =>
     builder.addCase(accountDeleted, (state, {payload}) => {
@@ -21,7 +30,8 @@ export const seenReviewsSlice = createSlice({
     }),
 });
 
-export const {reviewedTabSeen} = seenReviewsSlice.actions;
+export const {reviewedTabSeen, reviewedCountReceived} =
+  seenReviewsSlice.actions;
 
 export function selectSeenReviewedCount(state: RootState): number {
   return state.seenReviews[selectAccountKey(state)] ?? 0;

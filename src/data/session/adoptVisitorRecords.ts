@@ -37,9 +37,10 @@ export function adoptVisitorRecords(userId: string): AppThunk {
     dispatch(shotSessionsStored(sessions));
     dispatch(annotationsStored(annotations));
 
+    const videoIds = new Set(annotations.map(({videoId}) => videoId));
     const operations: Operation[] = [
-      ...annotations.map(
-        ({id, videoId}) => ({kind: 'saveAnnotation', id, videoId}) as const,
+      ...[...videoIds].map(
+        id => ({kind: 'saveAdoptedAnnotations', id}) as const,
       ),
       ...images.map(({id}) => ({kind: 'saveImage', id}) as const),
       ...sessions

@@ -1,4 +1,5 @@
 import {createRequest} from 'data/api/createRequest';
+import {endEarlierSessions} from 'data/monitor/shotThunks';
 import type {AppThunk} from 'data/store/types';
 import {adoptVisitorRecords} from './adoptVisitorRecords';
 import {removeAccountRecords} from './removeAccountRecords';
@@ -27,6 +28,7 @@ export function verifyCode(
     await apiClient.setTokens({userId: user.id, accessToken, refreshToken});
     dispatch(adoptVisitorRecords(user.id));
     dispatch(signedIn(user));
+    dispatch(endEarlierSessions());
     return user;
   };
 }

@@ -1,31 +1,35 @@
+import {analysisFilesRemoved} from 'data/analysis-files/analysisFilesSlice';
 import {listAllAnnotations} from 'data/annotations/annotationSelectors';
-import {annotationRemoved} from 'data/annotations/annotationsSlice';
-import {removeLocalImage} from 'data/saved-images/savedImageThunks';
-import {removeLocalShotSession} from 'data/shot-sessions/shotSessionThunks';
+import {annotationsRemoved} from 'data/annotations/annotationsSlice';
+import {removeFiles} from 'data/records/removeFiles';
 import type {OwnedRecord} from 'data/records/types';
 import type {AppThunk} from 'data/store/types';
-import {removeLocalVideo} from 'data/videos/removeLocalVideo';
+import {playbackPositionsRemoved} from 'data/videos/playbackPositionsSlice';
 import {accountDeleted} from './sessionSlice';
 
 /** Removes everything of `userId` from the phone. The state changes at once. */
 export function removeAccountRecords(userId: string): AppThunk<Promise<void>> {
-  const listOwnIds = (records: Record<string, OwnedRecord>) =>
-    Object.keys(records).filter(id => records[id].ownerId === userId);
+  const isOwn = (record: OwnedRecord) => record.ownerId === userId;
 
-  return async (dispatch, getState) => {
-    const {videos, savedImages, shotSessions} = getState();
-    const fileRemovals = [
-      ...listOwnIds(videos).map(id => dispatch(removeLocalVideo(userId, id))),
-      ...listOwnIds(savedImages).map(id => dispatch(removeLocalImage(id))),
-    ];
-    listOwnIds(shotSessions).forEach(id =>
-      dispatch(removeLocalShotSession(id)),
+  return (dispatch, getState) => {
+    const state = getState();
+    const videos = Object.values(state.videos).filter(isOwn);
+    const videoIds = videos.map(video => video.id);
+    const images = Object.values(state.savedImages).filter(isOwn);
+    const annotations = listAllAnnotations(state).filter(
+      annotation => annotation.authorId === userId,
     );
-    // What remains are drawings on videos that are not in My Videos.
-    listAllAnnotations(getState())
-      .filter(annotation => annotation.authorId === userId)
-      .forEach(annotation => dispatch(annotationRemoved(annotation)));
+
+    dispatch(annotationsRemoved(annotations));
+    dispatch(analysisFilesRemoved(videoIds));
+    dispatch(playbackPositionsRemoved(videoIds));
     dispatch(accountDeleted({userId}));
-    await Promise.all(fileRemovals);
+    return dispatch(
+      removeFiles([
+        ...videos.flatMap(video => [video.localPath, video.thumbnailPath]),
+        ...videoIds.map(id => state.analysisFiles[id]?.path),
+        ...images.map(image => image.localPath),
+      ]),
+    );
   };
 }

@@ -1,14 +1,10 @@
 import type {AnalysisFile} from 'data/analysis-files/analysisFilesSlice';
 import {storeRemoteAnalysis} from 'data/analysis-files/analysisSync';
-import {annotationRemoved} from 'data/annotations/annotationsSlice';
 import {storeRemoteAnnotations} from 'data/annotations/annotationSync';
+import {removeLocalAnnotations} from 'data/annotations/removeLocalAnnotations';
 import type {Schemas} from 'data/api/types';
 import {storeRemoteMonitorSettings} from 'data/monitor-settings/monitorSettingsSync';
-import {
-  dequeue,
-  selectIsDeletionQueued,
-  selectIsQueued,
-} from 'data/outbox/enqueue';
+import {selectIsDeletionQueued, selectIsQueued} from 'data/outbox/enqueue';
 import type {OperationKind} from 'data/outbox/operation';
 import {storeRemoteImages} from 'data/saved-images/savedImageSync';
 import {removeLocalImage} from 'data/saved-images/savedImageThunks';
@@ -18,14 +14,25 @@ import type {AppThunk} from 'data/store/types';
 import {removeLocalVideo} from 'data/videos/removeLocalVideo';
 import {storeRemoteVideos} from 'data/videos/videoSync';
 
-function removeLocalAnnotation(userId: string, id: string): AppThunk {
+/** A deletion does not name its video, so one pass over the annotations finds all of a page's. */
+function applyAnnotationDeletions(
+  userId: string,
+  deletions: Schemas['Deletion'][],
+): AppThunk {
   return (dispatch, getState) => {
-    const {annotations} = getState();
-    const videoId = Object.keys(annotations).find(key => annotations[key][id]);
-    if (videoId) {
-      dispatch(dequeue(userId, {kind: 'saveAnnotation', id}));
-      dispatch(annotationRemoved({id, videoId}));
+    const ids = new Set(
+      deletions.filter(({kind}) => kind === 'annotation').map(({id}) => id),
+    );
+    if (ids.size === 0) {
+      return;
     }
+    const annotations = Object.entries(getState().annotations).flatMap(
+      ([videoId, group]) =>
+        Object.keys(group)
+          .filter(id => ids.has(id))
+          .map(id => ({id, videoId})),
+    );
+    dispatch(removeLocalAnnotations(userId, annotations));
   };
 }
 
@@ -38,9 +45,6 @@ function applyDeletion(
       // The server deletes an analysis only with its video.
       case 'video':
         dispatch(removeLocalVideo(userId, id));
-        break;
-      case 'annotation':
-        dispatch(removeLocalAnnotation(userId, id));
         break;
       case 'savedImage':
         dispatch(removeLocalImage(id));
@@ -86,6 +90,7 @@ export function applyChanges(
     ) {
       dispatch(storeRemoteMonitorSettings(userId, changes.monitorSettings));
     }
+    dispatch(applyAnnotationDeletions(userId, changes.deletions));
     changes.deletions.forEach(deletion =>
       dispatch(applyDeletion(userId, deletion)),
     );

@@ -7,13 +7,16 @@ export type RetryingTask = {
   stop(): void;
 };
 
-/** Runs `task` on demand, and repeats it with backoff until it resolves. */
-export function createRetryingTask(task: () => Promise<void>): RetryingTask {
+/** Runs `task` on demand, and repeats it with backoff until it resolves. `stop` aborts `signal`. */
+export function createRetryingTask(
+  task: (signal: AbortSignal) => Promise<void>,
+): RetryingTask {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isRunning = false;
   let isTriggered = false;
-  let isStopped = false;
+  const controller = new AbortController();
+  const {signal} = controller;
 
   async function run() {
     clearTimeout(timer);
@@ -21,13 +24,13 @@ export function createRetryingTask(task: () => Promise<void>): RetryingTask {
     isTriggered = false;
     let delayMs: number | undefined;
     try {
-      await task();
+      await task(signal);
     } catch (error) {
       const retryAfterMs = toFailure(error).retryAfterMs ?? 0;
       delayMs = Math.max(getBackoffDelayMs(++failureCount), retryAfterMs);
     }
     isRunning = false;
-    if (isStopped) {
+    if (signal.aborted) {
       return;
     }
     if (isTriggered) {
@@ -41,12 +44,12 @@ export function createRetryingTask(task: () => Promise<void>): RetryingTask {
     trigger() {
       failureCount = 0;
       isTriggered = true;
-      if (!isRunning && !isStopped) {
+      if (!isRunning && !signal.aborted) {
         run();
       }
     },
     stop() {
-      isStopped = true;
+      controller.abort();
       clearTimeout(timer);
     },
   };

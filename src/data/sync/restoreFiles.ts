@@ -57,11 +57,14 @@ function listDownloads(
  * Downloads the thumbnails and images of records from other phones, newest
  * first. A video's file is downloaded when it is opened. Rejects if one must be retried.
  */
-export function restoreFiles(): AppThunk<Promise<void>> {
+export function restoreFiles(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
     let retryableError: unknown;
     for (const download of userId ? listDownloads(getState(), userId) : []) {
+      if (signal.aborted) {
+        return;
+      }
       try {
         await dispatch(download);
       } catch (error) {

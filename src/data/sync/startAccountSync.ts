@@ -20,7 +20,7 @@ export function startAccountSync(
 ): () => void {
   const {dispatch} = store;
   const pull = createRetryingTask(() => dispatch(pullChanges()));
-  const restore = createRetryingTask(() => dispatch(restoreFiles()));
+  const restore = createRetryingTask(signal => dispatch(restoreFiles(signal)));
   const pendingReviews = createRetryingTask(() =>
     dispatch(refreshPendingReviews()),
   );

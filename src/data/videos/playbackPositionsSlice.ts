@@ -13,6 +13,9 @@ export const playbackPositionsSlice = createSlice({
     ) {
       state[payload.id] = payload.frameIndex;
     },
+    playbackPositionsRemoved(state, action: PayloadAction<string[]>) {
+      action.payload.forEach(id => delete state[id]);
+    },
   },
   extraReducers: builder =>
     builder.addCase(videoRemoved, (state, action) => {
@@ -20,7 +23,8 @@ export const playbackPositionsSlice = createSlice({
     }),
 });
 
-export const {lastFrameIndexChanged} = playbackPositionsSlice.actions;
+export const {lastFrameIndexChanged, playbackPositionsRemoved} =
+  playbackPositionsSlice.actions;
 
 export function selectLastFrameIndex(state: RootState, id: string): number {
   return state.playbackPositions[id] ?? 0;

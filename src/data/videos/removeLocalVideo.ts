@@ -1,6 +1,6 @@
-import {analysisFileRemoved} from 'data/analysis-files/analysisFilesSlice';
+import {analysisFilesRemoved} from 'data/analysis-files/analysisFilesSlice';
 import {selectAnnotations} from 'data/annotations/annotationSelectors';
-import {annotationRemoved} from 'data/annotations/annotationsSlice';
+import {removeLocalAnnotations} from 'data/annotations/removeLocalAnnotations';
 import {dequeue} from 'data/outbox/enqueue';
 import {removeFiles} from 'data/records/removeFiles';
 import type {AppThunk} from 'data/store/types';
@@ -15,12 +15,10 @@ export function removeLocalVideo(
   id: string,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    for (const annotation of selectAnnotations(getState(), id)) {
-      if (annotation.authorId === ownerId) {
-        dispatch(dequeue(ownerId, {kind: 'saveAnnotation', id: annotation.id}));
-        dispatch(annotationRemoved(annotation));
-      }
-    }
+    const annotations = selectAnnotations(getState(), id).filter(
+      annotation => annotation.authorId === ownerId,
+    );
+    dispatch(removeLocalAnnotations(ownerId, annotations));
     const video: Video | undefined = getState().videos[id];
     if (!video || video.ownerId !== ownerId) {
       return;
@@ -28,7 +26,7 @@ export function removeLocalVideo(
     const analysisPath = getState().analysisFiles[id]?.path;
     dispatch(dequeue(ownerId, {kind: 'saveVideo', id}));
     dispatch(dequeue(ownerId, {kind: 'saveAnalysis', id}));
-    dispatch(analysisFileRemoved(id));
+    dispatch(analysisFilesRemoved([id]));
     dispatch(videoRemoved(video));
     await dispatch(
       removeFiles([video.localPath, video.thumbnailPath, analysisPath]),

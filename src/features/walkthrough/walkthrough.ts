@@ -1,25 +1,11 @@
-import {SHAPE_TYPES} from 'features/drawing/types';
+import {isFrameDrawing} from 'features/drawing/drawingGuards';
+import type {FrameDrawing} from 'features/drawing/types';
 import {z} from 'zod';
 
 export const MAX_WALKTHROUGH_DURATION_MS = 10 * 60 * 1000;
 
 /** Leaves room for one more full drawing below the server's limit of 2 MiB. */
 export const MAX_WALKTHROUGH_SIZE_BYTES = 1_800_000;
-
-const pointSchema = z.object({x: z.number(), y: z.number()});
-
-const shapeSchema = z
-  .object({
-    id: z.string(),
-    type: z.enum(SHAPE_TYPES),
-    points: z.array(pointSchema),
-    color: z.string(),
-    strokeWidth: z.number(),
-    angleDeg: z.number().optional(),
-  })
-  .refine(
-    ({type, points}) => points.length === (type === 'protractor' ? 3 : 2),
-  );
 
 /** The player's complete state from `timeMs` of the audio onwards. */
 const playbackEventSchema = z.object({
@@ -32,11 +18,7 @@ const playbackEventSchema = z.object({
 /** One frame's complete shapes from `timeMs` of the audio onwards. */
 const drawingEventSchema = z.object({
   timeMs: z.number(),
-  drawing: z.object({
-    frameIndex: z.int().nonnegative(),
-    timestampMs: z.number(),
-    shapes: z.array(shapeSchema),
-  }),
+  drawing: z.custom<FrameDrawing>(isFrameDrawing),
 });
 
 /** Both event lists are in time order. */

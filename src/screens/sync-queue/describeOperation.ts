@@ -13,6 +13,7 @@ import VideoIcon from 'lucide-react-native/icons/video';
 const ICONS: Record<Operation['kind'], LucideIcon> = {
   saveVideo: VideoIcon,
   saveAnnotation: PenLine,
+  saveAdoptedAnnotations: PenLine,
   saveAnalysis: Activity,
   saveImage: Image,
   saveShotSession: Gauge,
