@@ -1,8 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {fixtures} from '../dev/fixtures/fixtures';
 import {expectFrame, importReference} from './support/analyser';
-import {navigate, pressButton, signIn} from './support/app';
-import {createReview, getReviewCards, test} from './support/reviews';
+import {navigate, pressButton, setNetworkMode, signIn} from './support/app';
+import {
+  createReview,
+  getReviewCards,
+  openReview,
+  openReviewTab,
+  test,
+} from './support/reviews';
 import {expect} from './support/test';
 import {getVideoCard} from './support/videos';
 
@@ -129,4 +135,79 @@ test('a published video is on the coach page until it is withdrawn', async ({
     .getByRole('button', {name: 'Withdraw from Library'})
     .click();
   await expect.poll(listTitles).toEqual([]);
+});
+
+test('a visitor is told that a coach’s page is private', async ({
+  phone,
+  pair,
+}) => {
+  await navigate(phone, 'CoachPage', {coachId: pair.coach.user.id});
+
+  await expect(phone.getByText('This page isn’t public')).toBeVisible();
+});
+
+test('a coach reaches a request on the second page', async ({
+  phone,
+  createAccount,
+}) => {
+  const coach = await createAccount({
+    role: 'coach',
+    nickname: 'Test Coach',
+    isPublicProfile: true,
+  });
+  for (let number = 1; number <= 21; number++) {
+    const learner = await createAccount({
+      role: 'learner',
+      nickname: `Learner ${number}`,
+    });
+    await learner.http.post('/coach-links', {coachId: coach.user.id});
+  }
+  await signIn(phone, coach);
+  await navigate(phone, 'MyStudents');
+  await phone.getByText('Learner 21', {exact: true}).hover();
+
+  await expect(async () => {
+    await phone.mouse.wheel(0, 2000);
+    await expect(phone.getByText('Learner 1', {exact: true})).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass();
+});
+
+test('leaving the publish form with an edited title asks first', async ({
+  phone,
+  pair,
+}) => {
+  await signIn(phone, pair.coach);
+  const {videoId} = await importReference(phone, fixtures.landscape.path);
+  await navigate(phone, 'Publish', {videoId});
+  await phone.getByRole('textbox', {name: 'Title'}).fill('Gate drill');
+
+  await pressButton(phone, 'Back');
+
+  await expect(phone.getByText('Leave without saving?')).toBeVisible();
+});
+
+test('a cancellation that the coach’s reply overtakes can be dismissed', async ({
+  phone,
+  pair,
+}) => {
+  const reviewId = await createReview(pair);
+  await openReview(phone, pair.learner, reviewId);
+  await setNetworkMode(phone, 'offline');
+  await pressButton(phone, 'Cancel review');
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Cancel review'})
+    .click();
+  await pair.coach.http.post(`/reviews/${reviewId}/complete`, {
+    mutationId: randomUUID(),
+    comment: 'Good turn.',
+  });
+  await setNetworkMode(phone, 'online');
+  await openReviewTab(phone, 'Reviewed');
+
+  await pressButton(phone, 'Dismiss');
+
+  await expect(getReviewCards(phone)).not.toContainText('Couldn’t send');
 });

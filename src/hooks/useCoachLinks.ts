@@ -20,15 +20,25 @@ export function useCoachLinks() {
     link => !activeLinks.some(({id}) => id === link.id),
   );
 
+  // Active links wait for the last page of requests, so that pages only extend the list's end.
+  const unfinishedQuery = requestedQuery.hasNextPage ? requestedQuery : query;
+
   const changeState = ({id}: CoachLink, state: 'active' | 'removed') =>
     trackRequest(updateLink({id, state}).unwrap());
 
   return {
     query: {
       ...query,
+      hasNextPage: unfinishedQuery.hasNextPage,
+      fetchNextPage: unfinishedQuery.fetchNextPage,
+      isFetching: query.isFetching || requestedQuery.isFetching,
+      isFetchingNextPage: unfinishedQuery.isFetchingNextPage,
+      error: query.error ?? requestedQuery.error,
       refetch: () => Promise.all([query.refetch(), requestedQuery.refetch()]),
     },
-    links: [...requestedLinks, ...activeLinks],
+    links: requestedQuery.hasNextPage
+      ? requestedLinks
+      : [...requestedLinks, ...activeLinks],
     removal,
     acceptLink: (link: CoachLink) => changeState(link, 'active'),
     confirmRemoval: () =>

@@ -4,7 +4,7 @@ import {StatusBadge, type StatusBadgeProps} from 'components/StatusBadge';
 import {Text} from 'components/Text';
 import {useAppDispatch} from 'data/hooks';
 import type {QueueEntry, QueueStatus} from 'data/outbox/outboxSelectors';
-import {retryItem} from 'data/outbox/outboxThunks';
+import {discardItem, retryItem} from 'data/outbox/outboxThunks';
 import {t} from 'i18n';
 import {getErrorMessage} from 'i18n/getErrorMessage';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -25,12 +25,35 @@ const BADGES: Record<QueueStatus, Omit<StatusBadgeProps, 'label'>> = {
   failed: {icon: CircleAlert, tone: 'brand'},
 };
 
+/** No retry can finish or cancel a review that the other party has closed or deleted. */
+function isReviewGone({operation: {kind}, errorCode}: QueueEntry): boolean {
+  return (
+    (kind === 'completeReview' || kind === 'cancelReview') &&
+    (errorCode === 'review_closed' || errorCode === 'not_found')
+  );
+}
+
+function RecoveryButton({entry}: {entry: QueueEntry}) {
+  const dispatch = useAppDispatch();
+  const isFinal = isReviewGone(entry);
+  const retryLabel = t(
+    entry.status === 'failed' ? 'common.retry' : 'sync.retryNow',
+  );
+  return (
+    <Button
+      label={isFinal ? t('sync.dismiss') : retryLabel}
+      variant="secondary"
+      size="compact"
+      onPress={() => dispatch((isFinal ? discardItem : retryItem)(entry.key))}
+    />
+  );
+}
+
 /** The state of one outbox item: its progress, or its reason for waiting and Retry. */
 export function QueueEntryStatus({entry}: {entry: QueueEntry}) {
-  const dispatch = useAppDispatch();
-  const {key, status, progress, errorCode} = entry;
+  const {status, progress, errorCode} = entry;
   const isRunning = status === 'preparing' || status === 'sending';
-  const isRetryable = status === 'failed' || status === 'retrying';
+  const hasFailure = status === 'failed' || status === 'retrying';
   const statusText = t(`sync.status.${status}`);
   const percent = Math.floor(progress * 100);
   const label =
@@ -50,17 +73,12 @@ export function QueueEntryStatus({entry}: {entry: QueueEntry}) {
           tone="info"
         />
       )}
-      {isRetryable && (
+      {hasFailure && (
         <View style={styles.row}>
           <Text variant="detail" tone="muted" style={styles.reason}>
             {getErrorMessage(errorCode)}
           </Text>
-          <Button
-            label={t(status === 'failed' ? 'common.retry' : 'sync.retryNow')}
-            variant="secondary"
-            size="compact"
-            onPress={() => dispatch(retryItem(key))}
-          />
+          <RecoveryButton entry={entry} />
         </View>
       )}
     </View>

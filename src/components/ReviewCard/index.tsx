@@ -5,7 +5,7 @@ import {useAppSelector} from 'data/hooks';
 import {selectQueuedClosures} from 'data/reviews/reviewSelectors';
 import {selectUserId} from 'data/session/sessionSelectors';
 import {useStackNavigation} from 'navigation/hooks';
-import {describeReviewStatus} from './describeReviewStatus';
+import {describeClosure, describeReviewStatus} from './describeReviewStatus';
 import {ReviewCardLayout} from './ReviewCardLayout';
 
 export function ReviewCard({review}: {review: ReviewSummary}) {
@@ -14,6 +14,10 @@ export function ReviewCard({review}: {review: ReviewSummary}) {
   const closure = useAppSelector(selectQueuedClosures).find(
     ({operation}) => operation.id === review.id,
   );
+  const status =
+    closure && review.state === 'pending'
+      ? describeClosure(closure, isCoach)
+      : describeReviewStatus(review, isCoach);
   return (
     <ReviewCardLayout
       title={review.title}
@@ -21,9 +25,7 @@ export function ReviewCard({review}: {review: ReviewSummary}) {
       person={isCoach ? review.learner : review.coach}
       date={review.closedAt ?? review.createdAt}
       quote={review.state === 'reviewed' ? review.coachComment : review.note}
-      badge={
-        !closure && <StatusBadge {...describeReviewStatus(review, isCoach)} />
-      }
+      badge={<StatusBadge {...status} />}
       footer={closure && <QueueEntryStatus entry={closure} />}
       onPress={() => navigation.navigate('Review', {reviewId: review.id})}
     />

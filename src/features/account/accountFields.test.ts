@@ -39,3 +39,10 @@ it.each([
 it.each(['81', '-1', '2.5', '1e1'])('rejects the year count %j', text => {
   expect(yearCountField.safeParse(text).success).toBe(false);
 });
+
+it.each(['\u200B', '\u3164 \u2060', '\0'])(
+  'refuses the invisible nickname %j',
+  nickname => {
+    expect(nicknameField.safeParse(nickname).success).toBe(false);
+  },
+);

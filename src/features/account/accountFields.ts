@@ -28,10 +28,14 @@ export const codeField = z
   .string()
   .length(SIGN_IN_CODE_LENGTH, t('account.codeInvalid'));
 
+/** Anything but spaces, control characters, zero-width characters and fillers. */
+const VISIBLE_CHARACTER_PATTERN =
+  /[^\p{Z}\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+
 export const nicknameField = z
   .string()
   .trim()
-  .min(1, t('account.nicknameRequired'))
+  .regex(VISIBLE_CHARACTER_PATTERN, t('account.nicknameRequired'))
   .refine(
     nickname => countCharacters(nickname) <= MAX_NICKNAME_LENGTH,
     t('common.tooLong', {count: MAX_NICKNAME_LENGTH}),

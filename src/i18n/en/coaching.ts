@@ -16,6 +16,10 @@ export const coaching = {
     linked: 'Your coach',
     sendSwing: 'Send a swing',
     editProfile: 'Edit profile',
+    privateTitle: 'This page isn’t public',
+    privateMessage:
+      'Only this coach’s students can see it. To join them, give the coach your learner ID from Profile.',
+    goBack: 'Go back',
     emptyTitle: 'No videos yet',
     emptyMessage: 'Lessons and public reviews will appear here.',
   },

@@ -6,13 +6,31 @@ import {ScreenHeader} from 'components/ScreenHeader';
 import {VideoCard} from 'components/VideoCard';
 import {t} from 'i18n';
 import Film from 'lucide-react-native/icons/film';
+import Lock from 'lucide-react-native/icons/lock';
 import {CoachSummary} from './CoachSummary';
 import {useCoachPageViewModel} from './useCoachPageViewModel';
 
 export function CoachPageScreen() {
   const viewModel = useCoachPageViewModel();
+  const header = <ScreenHeader title={t('coaching.coachPage.title')} />;
+
+  if (viewModel.isPrivate) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={Lock}
+          title={t('coaching.coachPage.privateTitle')}
+          message={t('coaching.coachPage.privateMessage')}
+          action={{
+            label: t('coaching.coachPage.goBack'),
+            onPress: viewModel.goBack,
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<ScreenHeader title={t('coaching.coachPage.title')} />}>
+    <Screen header={header}>
       <PagedVideoGrid
         query={viewModel.query}
         items={viewModel.items}

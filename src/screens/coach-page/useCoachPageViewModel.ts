@@ -1,5 +1,6 @@
 import type {PublicVideo} from 'components/PublicVideoActions';
 import {getPageItems} from 'data/api/api';
+import {getErrorCode} from 'data/api/apiError';
 import {useGetCoachPageInfiniteQuery} from 'data/api/coachesApi';
 import {useCreateCoachLinkMutation} from 'data/api/coachLinksApi';
 import type {Schemas} from 'data/api/types';
@@ -31,6 +32,9 @@ export function useCoachPageViewModel() {
   return {
     query,
     menu,
+    // A private coach's lessons are in the Library, so anyone can arrive here.
+    isPrivate: getErrorCode(query.error) === 'not_found',
+    goBack: () => navigation.goBack(),
     coach: firstPage?.coach,
     linkState: firstPage?.link?.state,
     items: getPageItems(query.currentData),

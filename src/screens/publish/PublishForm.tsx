@@ -25,7 +25,8 @@ const categoryOptions = PUBLISHABLE_CATEGORIES.map(value => ({
 
 export function PublishForm({video}: {video: Video}) {
   const {fileStore} = useServices();
-  const {control, publish, withdraw} = usePublishViewModel(video);
+  const {control, leaveConfirmation, publish, withdraw} =
+    usePublishViewModel(video);
   const [isConfirmingWithdrawal, setIsConfirmingWithdrawal] = useState(false);
   const {isPublic, thumbnailPath} = video;
   return (
@@ -88,6 +89,13 @@ export function PublishForm({video}: {video: Video}) {
         confirmLabel={t('library.publish.withdraw')}
         onConfirm={withdraw}
         onClose={() => setIsConfirmingWithdrawal(false)}
+      />
+      <ConfirmSheet
+        title={t('coaching.editProfile.discardTitle')}
+        message={t('coaching.editProfile.discardMessage')}
+        confirmLabel={t('common.leave')}
+        cancelLabel={t('common.keepEditing')}
+        {...leaveConfirmation}
       />
     </Screen>
   );

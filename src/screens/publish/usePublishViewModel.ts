@@ -5,8 +5,10 @@ import type {Video} from 'data/videos/videosSlice';
 import {publishVideo, withdrawVideo} from 'data/videos/videoThunks';
 import {VIDEO_CATEGORIES} from 'features/video/videoCategories';
 import {titleField} from 'features/video/videoTitle';
+import {useLeaveConfirmation} from 'hooks/useLeaveConfirmation';
 import {t} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
+import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
@@ -22,25 +24,37 @@ const resolver = zodResolver(
 export function usePublishViewModel(video: Video) {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
-  const {control, handleSubmit} = useForm({
+  const [isFinished, setIsFinished] = useState(false);
+  const {control, formState, handleSubmit} = useForm({
     resolver,
     defaultValues: {
       title: video.title,
       category: video.category === 'proSwings' ? 'swing' : video.category,
     },
   });
+  const leaveConfirmation = useLeaveConfirmation(
+    formState.isDirty && !isFinished,
+  );
+
+  // Leaves after the render that has lifted the leave confirmation.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
 
   return {
     control,
+    leaveConfirmation,
     publish: handleSubmit(values => {
       dispatch(publishVideo(video.id, values));
       showToast('success', t('library.publish.queued'));
-      navigation.goBack();
+      setIsFinished(true);
     }),
     withdraw() {
       dispatch(withdrawVideo(video.id));
       showToast('success', t('library.publish.withdrawn'));
-      navigation.goBack();
+      setIsFinished(true);
     },
   };
 }

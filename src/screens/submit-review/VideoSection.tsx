@@ -25,7 +25,11 @@ export function VideoSection({
 }: Props) {
   const {fileStore} = useServices();
   const [isPicking, setIsPicking] = useState(false);
-  const duration = formatDuration(video?.durationMs ?? 0);
+  const durationMs = video?.durationMs ?? 0;
+  // Rounded to the nearest second, a video just over the limit would read 1:00.
+  const duration = formatDuration(
+    isTooLong ? Math.ceil(durationMs / 1000) * 1000 : durationMs,
+  );
   const missingMessage =
     isErrorVisible && !video ? t('reviews.submit.videoRequired') : undefined;
   const thumbnail = video?.thumbnailPath ? (
