@@ -3,13 +3,7 @@ import {colors, radius, spacing} from 'theme';
 
 export const MAGNIFIER_SIZE = 104;
 
-const fill = {
-  position: 'absolute',
-  top: 0,
-  right: 0,
-  bottom: 0,
-  left: 0,
-} as const;
+const fill = StyleSheet.absoluteFill;
 
 export const styles = StyleSheet.create({
   stage: {flex: 1, overflow: 'hidden'},

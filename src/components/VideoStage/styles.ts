@@ -1,12 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-const fill = {
-  position: 'absolute',
-  top: 0,
-  right: 0,
-  bottom: 0,
-  left: 0,
-} as const;
+const fill = StyleSheet.absoluteFill;
 
 export const styles = StyleSheet.create({
   stage: {flex: 1, overflow: 'hidden'},

@@ -47,7 +47,7 @@ export function convertZoomToFraming(
   };
 }
 
-/** Fills the stage with the swing, so that two golfers appear at about the same size. */
+/** Fills the stage with the swing, whatever the golfer's size in the picture. */
 export function frameSubject(
   subject: Subject,
   fitted: Projection,

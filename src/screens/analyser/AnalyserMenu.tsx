@@ -1,14 +1,14 @@
 import {ActionSheet, type SheetAction} from 'components/ActionSheet';
 import {VideoActionSheet} from 'components/VideoActionSheet';
 import {t} from 'i18n';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import MirrorIcon from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Share from 'lucide-react-native/icons/share';
 import type {AnalyserViewModel} from './useAnalyserViewModel';
 
 export function AnalyserMenu({viewModel}: {viewModel: AnalyserViewModel}) {
   const mirrorAction: SheetAction = {
     label: t(viewModel.isMirrored ? 'analyser.unmirror' : 'analyser.mirror'),
-    icon: FlipHorizontal2,
+    icon: MirrorIcon,
     onPress: viewModel.toggleMirror,
   };
 

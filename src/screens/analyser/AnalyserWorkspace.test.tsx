@@ -47,7 +47,7 @@ describe('dragging the ruler', () => {
     expect(seekTargets).toEqual([1, 20]);
   });
 
-  it('re-renders neither the screen, the toolbar nor 200 shapes', async () => {
+  it('re-renders neither the screen, the toolbar nor the shapes', async () => {
     await renderAnalyser(createShapeGrid(40));
     // An element receives a new props object whenever its owner renders.
     const getProps = () => [
@@ -72,6 +72,14 @@ describe('dragging the ruler', () => {
 
     expect(hapticKinds).toEqual(['selection', 'selection', 'selection']);
   });
+});
+
+it('shows all 200 shapes of a frame', async () => {
+  await renderAnalyser(createShapeGrid(40));
+
+  await dragRuler(80);
+
+  expect(screen.getByLabelText(/^Picture with 200 drawings/)).toBeOnTheScreen();
 });
 
 it('moves one frame per screen reader adjustment', async () => {

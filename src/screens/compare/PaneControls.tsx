@@ -3,7 +3,7 @@ import {Chip} from 'components/Chip';
 import {t} from 'i18n';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import MirrorIcon from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Replace from 'lucide-react-native/icons/replace';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -41,7 +41,7 @@ export function PaneControls({pane, viewModel, onReplace}: Props) {
           accessibilityLabel={t('analyser.compare.paneOptions', {
             title: pane.title,
           })}
-          icon={pane.isMirrored ? FlipHorizontal2 : undefined}
+          icon={pane.isMirrored ? MirrorIcon : undefined}
           trailingIcon={ChevronDown}
           isSelected={isActive && (!isLocked || isDrawing)}
           onPress={() => {
@@ -70,7 +70,7 @@ export function PaneControls({pane, viewModel, onReplace}: Props) {
         actions={[
           {
             label: t(pane.isMirrored ? 'analyser.unmirror' : 'analyser.mirror'),
-            icon: FlipHorizontal2,
+            icon: MirrorIcon,
             onPress: pane.toggleMirror,
           },
           {

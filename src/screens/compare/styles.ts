@@ -5,13 +5,7 @@ const INSET = spacing.sm + 2;
 /** Keeps a pane's controls clear of the sync pill between two stacked panes. */
 const SEAM_INSET = spacing.xl;
 
-const fill = {
-  position: 'absolute',
-  top: 0,
-  right: 0,
-  bottom: 0,
-  left: 0,
-} as const;
+const fill = StyleSheet.absoluteFill;
 
 export const styles = StyleSheet.create({
   stage: {flex: 1},
