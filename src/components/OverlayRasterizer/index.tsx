@@ -1,5 +1,5 @@
 import {type ReactNode, type Ref, useImperativeHandle, useState} from 'react';
-import {PixelRatio, View} from 'react-native';
+import {PixelRatio, Platform, View} from 'react-native';
 import Svg from 'react-native-svg';
 
 import type {Size} from 'features/geometry/types';
@@ -48,6 +48,13 @@ export function OverlayRasterizer({ref}: {ref: Ref<OverlayRasterizerHandle>}) {
     return null;
   }
   const {width, height} = job.size;
+  // The PNG has the view's size in physical pixels.
+  const viewSize = {
+    width: Math.ceil(width / PixelRatio.get()),
+    height: Math.ceil(height / PixelRatio.get()),
+  };
+  // iOS knows no size until the view is first drawn. Android would read this one as pixels.
+  const options = Platform.OS === 'ios' ? viewSize : undefined;
   // A new view for each job, so that its layout proves the content is mounted.
   return (
     <View
@@ -55,16 +62,14 @@ export function OverlayRasterizer({ref}: {ref: Ref<OverlayRasterizerHandle>}) {
       aria-hidden
       style={styles.container}
       onLayout={() =>
-        requestAnimationFrame(() => job.svg?.toDataURL(job.resolve))
+        requestAnimationFrame(() => job.svg?.toDataURL(job.resolve, options))
       }>
       <Svg
         ref={svg => {
           job.svg = svg;
         }}
         style={styles.svg}
-        // The PNG has the view's size in physical pixels.
-        width={width / PixelRatio.get()}
-        height={height / PixelRatio.get()}
+        {...viewSize}
         viewBox={`0 0 ${width} ${height}`}
         preserveAspectRatio="none">
         {job.content}

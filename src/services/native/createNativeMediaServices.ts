@@ -32,7 +32,7 @@ export function createNativeMediaServices(): MediaServices {
     videoEditor: createNativeVideoEditor(videoTrim, platform, fileStore),
     frameReader: createFfmpegFrameReader(ffmpegContext, decodeImage),
     photoLibrary: createNativePhotoLibrary(
-      {launchImageLibrary, saveToPhoto: videoTrim.saveToPhoto},
+      {fileSystem, launchImageLibrary, saveToPhoto: videoTrim.saveToPhoto},
       platform,
       ffmpegContext,
     ),

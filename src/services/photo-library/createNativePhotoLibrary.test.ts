@@ -2,6 +2,7 @@ import type {ImagePickerResponse} from 'react-native-image-picker';
 
 import {createNativeFileStore} from 'services/file-store/createNativeFileStore';
 import type {FileStore} from 'services/file-store/FileStore';
+import type {PhonePlatform} from 'services/video-surface/seekTarget';
 
 import {createNodeFileSystem} from '../../../dev/node/nodeFileSystem';
 import {createSystemFfmpeg} from '../../../dev/node/systemFfmpeg';
@@ -15,13 +16,15 @@ import {createNativePhotoLibrary} from './createNativePhotoLibrary';
 function createPhotoLibrary(
   fileStore: FileStore,
   response: ImagePickerResponse,
+  platform: PhonePlatform = 'ios',
 ) {
   return createNativePhotoLibrary(
     {
+      fileSystem: createNodeFileSystem(fileStore.getAbsolutePath('..')),
       launchImageLibrary: async () => response,
       saveToPhoto: async () => ({success: true}),
     },
-    'ios',
+    platform,
     {fileStore, library: createSystemFfmpeg()},
   );
 }
@@ -59,6 +62,21 @@ it("moves the picker's copy into the store, with its extension", () =>
       },
     ]);
     expect(await fileStore.list('picker')).toEqual([]);
+  }));
+
+it("removes the second copy that Android's picker leaves in the cache", () =>
+  runOnPhoneCode(async ({fileStore}) => {
+    const returnedPath = '../Caches/rn_image_picker_lib_temp_2.mp4';
+    await fileStore.writeText(
+      '../Caches/rn_image_picker_lib_temp_1.mp4',
+      'video',
+    );
+    await fileStore.writeText(returnedPath, 'video');
+    const assets = [{uri: fileStore.getUri(returnedPath)}];
+
+    await createPhotoLibrary(fileStore, {assets}, 'android').pickVideos();
+
+    expect(await fileStore.list('../Caches')).toEqual([]);
   }));
 
 it('picks nothing when the user cancels', () =>
@@ -107,7 +125,11 @@ it.each([
     const saveToPhoto = jest.fn(async () => ({success: true}));
     const fileStore = createNativeFileStore(createNodeFileSystem('/app'));
     const photoLibrary = createNativePhotoLibrary(
-      {launchImageLibrary: async () => ({}), saveToPhoto},
+      {
+        fileSystem: createNodeFileSystem('/app'),
+        launchImageLibrary: async () => ({}),
+        saveToPhoto,
+      },
       platform,
       {fileStore, library: createSystemFfmpeg()},
     );

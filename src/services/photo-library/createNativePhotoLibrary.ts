@@ -2,6 +2,7 @@ import type * as ImagePicker from 'react-native-image-picker';
 import type * as VideoTrim from 'react-native-video-trim';
 
 import {type FfmpegContext, runFfmpeg} from 'services/ffmpeg/runFfmpeg';
+import type {FileSystemLibrary} from 'services/file-store/FileSystemLibrary';
 import {createTemporaryPath, getExtension} from 'services/file-store/paths';
 import {toMediaError} from 'services/file-store/toMediaError';
 import {buildPhotoArguments} from 'services/video-editor/editArguments';
@@ -10,9 +11,17 @@ import type {PhonePlatform} from 'services/video-surface/seekTarget';
 import type {PhotoLibrary, PickedFile} from './PhotoLibrary';
 
 export type PhotoLibraries = Pick<typeof ImagePicker, 'launchImageLibrary'> &
-  Pick<typeof VideoTrim, 'saveToPhoto'>;
+  Pick<typeof VideoTrim, 'saveToPhoto'> & {fileSystem: FileSystemLibrary};
 
 const MAX_SELECTION_COUNT = 20;
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
+/** On Android, the picker copies each file twice and returns only the second copy. */
+async function removePickerCopies(fileSystem: FileSystemLibrary) {
+  const items = await fileSystem.readDir(fileSystem.CachesDirectoryPath);
+  const copies = items.filter(item => item.name.startsWith(PICKER_FILE_PREFIX));
+  await Promise.all(copies.map(item => fileSystem.unlink(item.path)));
+}
 
 export function createNativePhotoLibrary(
   libraries: PhotoLibraries,
@@ -34,6 +43,9 @@ export function createNativePhotoLibrary(
         await fileStore.adoptFile(uri, path);
         files.push({path, fileName});
       }
+    }
+    if (platform === 'android') {
+      await removePickerCopies(libraries.fileSystem);
     }
     return files;
   }

@@ -17,6 +17,7 @@ function renderSurface(props: Partial<VideoSurfaceProps> = {}) {
   const commands = {
     seek: jest.fn(),
     pause: jest.fn(),
+    resume: jest.fn(),
   } satisfies Partial<VideoRef>;
   const library = {props: {} as ReactVideoProps, ...commands};
   const FakeVideo: VideoComponent = ({ref, ...videoProps}) => {
@@ -71,6 +72,19 @@ it('seeks to the same frame again only after playback has moved', () => {
   act(() => getHandle().pause());
   getHandle().seekToFrame(1);
   expect(library.seek).toHaveBeenCalledTimes(2);
+});
+
+it('resumes by command when play follows pause within one render', () => {
+  const {library, getHandle} = renderSurface();
+  act(() => getHandle().play(1));
+  library.resume.mockClear();
+
+  act(() => {
+    getHandle().pause();
+    getHandle().play(1);
+  });
+
+  expect(library.resume).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the rate when pausing, because iOS plays on a change of rate', () => {

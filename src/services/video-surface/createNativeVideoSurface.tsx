@@ -74,6 +74,8 @@ export function createNativeVideoSurface(
       play(rate) {
         isPlaying.current = true;
         positionMs.current = undefined;
+        // After a pause in the same render, the prop alone would not change.
+        videoRef.current?.resume();
         setPlayback({isPaused: false, rate});
       },
       pause() {
