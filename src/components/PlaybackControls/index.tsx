@@ -12,12 +12,19 @@ import {VideoSlider} from './VideoSlider';
 
 type Props = SliderMarksProps & {
   player: Player;
+  /** Hides the time, which is not real time. */
+  isRetimed?: boolean;
   /** Replaces the time and the frame number. */
   readout?: ReactNode;
 };
 
 /** The slider, the frame ruler and the transport. Only their leaves follow the frame index. */
-export function PlaybackControls({player, readout, ...marks}: Props) {
+export function PlaybackControls({
+  player,
+  isRetimed = false,
+  readout,
+  ...marks
+}: Props) {
   const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
   return (
     <View>
@@ -44,7 +51,7 @@ export function PlaybackControls({player, readout, ...marks}: Props) {
           <StepButton player={player} direction={1} />
         </View>
         <View style={styles.transportEnd}>
-          {readout ?? <FrameReadout player={player} />}
+          {readout ?? <FrameReadout player={player} isRetimed={isRetimed} />}
         </View>
       </View>
     </View>

@@ -20,6 +20,8 @@ export type VideoWorkspaceProps = Omit<
   timelineHeader?: ReactNode;
   /** Frame indexes to mark on the slider, besides the annotated frames. */
   sliderMarks?: readonly number[];
+  /** Hides the time, which is not real time. */
+  isRetimed?: boolean;
   /** Below the transport. */
   panel?: ReactNode;
   /** Hides the timeline header, the slider, the ruler and the transport. */
@@ -33,6 +35,7 @@ export function VideoWorkspace({
   bottomControls,
   timelineHeader,
   sliderMarks,
+  isRetimed,
   panel,
   areControlsHidden = false,
   ...stageProps
@@ -59,6 +62,7 @@ export function VideoWorkspace({
         !areControlsHidden && (
           <PlaybackControls
             player={player}
+            isRetimed={isRetimed}
             positionFrameIndexes={sliderMarks}
             annotatedFrameIndexes={annotatedFrameIndexes}
           />

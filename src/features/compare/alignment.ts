@@ -1,12 +1,12 @@
 import type {KeyPositionName} from 'features/analysis/videoAnalysis';
 import {getTimestampMs, type FrameTable} from 'features/timeline/frameTable';
 
-/** What the offset between two videos was taken from. */
+/** What the alignment of two videos was taken from. */
 export type AlignmentBasis = KeyPositionName | 'start' | 'recording' | 'manual';
 
 export type Alignment = {
-  /** The time in the second video minus the time in the first. */
-  offsetMs: number;
+  /** The file times that are shown together. They stay valid when a time scale changes. */
+  timestampsMs: {first: number; second: number};
   basis: AlignmentBasis;
 };
 
@@ -18,8 +18,11 @@ export function getInitialAlignment(
 ): Alignment {
   return recordingOffsetMs === undefined
     ? {
-        offsetMs: getTimestampMs(second, 0) - getTimestampMs(first, 0),
+        timestampsMs: {
+          first: getTimestampMs(first, 0),
+          second: getTimestampMs(second, 0),
+        },
         basis: 'start',
       }
-    : {offsetMs: recordingOffsetMs, basis: 'recording'};
+    : {timestampsMs: {first: 0, second: recordingOffsetMs}, basis: 'recording'};
 }

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import {createConstantRateTable} from '../../../dev/fakes/media/frameTables';
 import {createSimulatedPlayer} from '../../../dev/fakes/playback/simulatedSurface';
 import {createPlayer} from './createPlayer';
-import {stepFrames} from './framePosition';
-import {linkPlayers, measureOffsetMs} from './linkPlayers';
+import {getFramePosition, stepFrames} from './framePosition';
+import {linkPlayers} from './linkPlayers';
 import type {Player} from './types';
 
 const fastTable = createConstantRateTable(240 * 70, 240);
@@ -16,7 +16,8 @@ function linkAtFrames(leaderIndex: number, followerIndex: number) {
   const unlink = linkPlayers(
     leader,
     follower,
-    measureOffsetMs(leader, follower),
+    getFramePosition(follower).timestampMs -
+      getFramePosition(leader).timestampMs,
   );
   return {leader, follower, unlink};
 }
@@ -152,5 +153,45 @@ describe('playback', () => {
     unlink();
 
     expect(follower.player.getState().rate).toBe(1);
+  });
+});
+
+describe('a leader that is retimed by 4', () => {
+  const TIME_RATIO = 1 / 4;
+
+  async function playLinked(rate: number, durationMs: number) {
+    const leader = createSimulatedPlayer(slowTable, {clockRatio: 1.02});
+    const follower = createSimulatedPlayer(slowTable, {startDelayMs: 200});
+    linkPlayers(leader.player, follower.player, 1000, TIME_RATIO);
+    leader.player.setRate(rate);
+    leader.player.play();
+    await jest.advanceTimersByTimeAsync(durationMs);
+    const expectedMs = leader.surface.timeMs * TIME_RATIO + 1000;
+    return {follower, driftMs: follower.surface.timeMs - expectedMs};
+  }
+
+  it('moves the follower one frame per four steps', () => {
+    const leader = createPlayer(slowTable);
+    const follower = createPlayer(slowTable);
+    linkPlayers(leader, follower, 1000, TIME_RATIO);
+
+    stepRepeatedly(leader, 1, 40);
+
+    expect(follower.getState().frameIndex).toBe(40);
+  });
+
+  it.each([0.125, 0.5, 1, 2])(
+    'keeps the follower within one frame at rate %d',
+    async rate => {
+      const {driftMs} = await playLinked(rate, 5000);
+
+      expect(Math.abs(driftMs)).toBeLessThanOrEqual(SLOW_FRAME_MS);
+    },
+  );
+
+  it('never plays the follower at a rate that decoders reject', async () => {
+    const {follower} = await playLinked(0.125, 1000);
+
+    expect(follower.surface.isPlaying).toBe(false);
   });
 });

@@ -5,7 +5,7 @@ import {
 } from 'features/timeline/frameTable';
 import {calculateFollowerRate} from './followerRate';
 import {getFramePosition, pauseAtFrame} from './framePosition';
-import type {Player} from './types';
+import {PLAYBACK_RATES, type Player} from './types';
 
 /**
  * In wall-clock time. A larger drift is corrected by a seek, a smaller one by the
@@ -13,15 +13,11 @@ import type {Player} from './types';
  */
 const MAX_DRIFT_MS = 2000;
 
-/** The time in `second` minus the time in `first`, at their current frames. */
-export function measureOffsetMs(first: Player, second: Player): number {
-  return (
-    getFramePosition(second).timestampMs - getFramePosition(first).timestampMs
-  );
-}
+/** Decoders reject much lower rates, so below this one the follower advances by seeks. */
+const MIN_FOLLOWER_RATE = PLAYBACK_RATES[0];
 
 /**
- * Keeps `follower` at the time of `leader` plus `offsetMs` until the returned
+ * Keeps `follower` at `leader time * timeRatio + offsetMs` until the returned
  * function is called. Each position is derived from the leader's, so rounding
  * does not accumulate. Outside its own range, the follower holds its end frame.
  */
@@ -29,17 +25,18 @@ export function linkPlayers(
   leader: Player,
   follower: Player,
   offsetMs: number,
+  timeRatio = 1,
 ): () => void {
   const table = follower.frameTable;
+  const toFollowerMs = (leaderMs: number) => leaderMs * timeRatio + offsetMs;
 
-  function correctDrift(targetFrameIndex: number) {
+  function correctDrift(targetFrameIndex: number, rate: number) {
     const leaderMs = leader.getPositionMs();
     const followerMs = follower.getPositionMs();
     if (leaderMs === null || followerMs === null) {
       return;
     }
-    const driftMs = followerMs - leaderMs - offsetMs;
-    const {rate} = leader.getState();
+    const driftMs = followerMs - toFollowerMs(leaderMs);
     if (Math.abs(driftMs) / rate > MAX_DRIFT_MS) {
       follower.seekToFrame(targetFrameIndex);
     } else {
@@ -48,21 +45,22 @@ export function linkPlayers(
   }
 
   function followLeader() {
-    const {isPlaying, rate} = leader.getState();
-    const targetMs = getFramePosition(leader).timestampMs + offsetMs;
+    const {isPlaying, rate: leaderRate} = leader.getState();
+    const rate = leaderRate * timeRatio;
+    const targetMs = toFollowerMs(getFramePosition(leader).timestampMs);
     const targetFrameIndex = findNearestFrameIndex(table, targetMs);
     const isInRange =
       targetMs >= getTimestampMs(table, 0) &&
       targetFrameIndex < getFrameCount(table) - 1;
 
-    if (!isPlaying || !isInRange) {
+    if (!isPlaying || !isInRange || rate < MIN_FOLLOWER_RATE) {
       pauseAtFrame(follower, targetFrameIndex);
     } else if (!follower.getState().isPlaying || leader.isSeeking()) {
       follower.setRate(rate);
       follower.seekToFrame(targetFrameIndex);
       follower.play();
     } else {
-      correctDrift(targetFrameIndex);
+      correctDrift(targetFrameIndex, rate);
     }
   }
 

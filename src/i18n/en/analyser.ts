@@ -46,6 +46,7 @@ export const analyser = {
     loop: 'Loop',
     seconds: '%{seconds} s',
     frame: 'frame %{frameIndex}',
+    slowMotion: 'slow motion',
     errorTitle: 'This video can’t be played',
   },
   screenshot: 'Screenshot',
@@ -57,7 +58,13 @@ export const analyser = {
     local: 'Saved on this phone',
     uploading: 'Backing up drawings',
     synced: 'Drawings saved',
-    failed: 'Saved here, not backed up',
+    failed: 'Not backed up',
+  },
+  shortStatus: {
+    local: 'On this phone',
+    uploading: 'Backing up',
+    synced: 'Drawings saved',
+    failed: 'Not backed up',
   },
   compare: {
     title: 'Compare',
@@ -87,6 +94,11 @@ export const analyser = {
     afterImpact: 'after impact',
     atImpact: 'at impact',
     frames: {one: '1 frame', other: '%{count} frames'},
+    slowMotion: {
+      known: 'Slow motion, kept in step',
+      estimated: 'Slow-mo, downswings matched',
+      short: 'Slow-mo matched',
+    },
     alignment: {
       start: 'Aligned at the start',
       recording: 'Recorded together',

@@ -2,6 +2,7 @@ import {IconButton} from 'components/IconButton';
 import {ScreenHeader} from 'components/ScreenHeader';
 import {selectDrawingSyncState} from 'data/annotations/annotationSelectors';
 import {useAppSelector} from 'data/hooks';
+import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
 import {t} from 'i18n';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -27,14 +28,21 @@ export function AnalyserHeader({viewModel}: {viewModel: AnalyserViewModel}) {
   const frameRate = t('analyser.frameRate', {
     frameRate: Math.round(viewModel.frameRate),
   });
+  const isNarrow = useIsNarrowWindow();
+
+  function getSubtitle() {
+    if (!syncState) {
+      return frameRate;
+    }
+    return isNarrow
+      ? t(`analyser.shortStatus.${syncState}`)
+      : `${t(`analyser.status.${syncState}`)} · ${frameRate}`;
+  }
+
   return (
     <ScreenHeader
       title={viewModel.title}
-      subtitle={
-        syncState
-          ? `${t(`analyser.status.${syncState}`)} · ${frameRate}`
-          : frameRate
-      }
+      subtitle={getSubtitle()}
       subtitleIcon={syncState ? statusIcons[syncState] : undefined}
       subtitleIconTone={syncState === 'failed' ? 'warning' : 'success'}
       actions={

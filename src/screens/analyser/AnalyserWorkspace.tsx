@@ -19,6 +19,7 @@ export function AnalyserWorkspace(source: AnalyserSource) {
         video={source.video}
         player={viewModel.player}
         editor={viewModel.editor}
+        isRetimed={viewModel.isRetimed}
         isMirrored={viewModel.isMirrored}
         header={<AnalyserHeader viewModel={viewModel} />}
         panel={

@@ -71,7 +71,7 @@ export function useSaveTake(requestedFps: number) {
       return phone ?? camera;
     }
     dispatch(pairVideos(phone.video.id, camera.video.id));
-    // No single offset aligns real time with slow motion.
+    // offsetMs presumes one time scale. Compare aligns a retimed video by its key positions.
     const offsetMs = camera.video.isRetimed
       ? undefined
       : phone.startedAtMs - camera.startedAtMs;

@@ -1,5 +1,6 @@
 import {IconButton} from 'components/IconButton';
 import {ScreenHeader} from 'components/ScreenHeader';
+import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
 import {t} from 'i18n';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Layers from 'lucide-react-native/icons/layers';
@@ -7,25 +8,34 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import type {CompareViewModel} from './useCompareViewModel';
 
-function getSubtitle({
-  isLocked,
-  isGhostShown,
-  alignmentBasis,
-}: CompareViewModel) {
-  if (!isLocked) {
+function getSubtitle(viewModel: CompareViewModel, isNarrow: boolean) {
+  if (!viewModel.isLocked) {
     return t('analyser.compare.unlockedHint');
   }
-  return isGhostShown
-    ? t('analyser.compare.ghostHint')
-    : t(`analyser.compare.alignment.${alignmentBasis}`);
+  if (viewModel.isGhostShown) {
+    return t('analyser.compare.ghostHint');
+  }
+  if (!viewModel.isTimeScaled) {
+    return t(`analyser.compare.alignment.${viewModel.alignmentBasis}`);
+  }
+  if (isNarrow) {
+    return t('analyser.compare.slowMotion.short');
+  }
+  const isEstimated = Object.values(viewModel.panes).some(
+    pane => pane.timing.timeScale === null,
+  );
+  return t(
+    `analyser.compare.slowMotion.${isEstimated ? 'estimated' : 'known'}`,
+  );
 }
 
 export function CompareHeader({viewModel}: {viewModel: CompareViewModel}) {
+  const isNarrow = useIsNarrowWindow();
   const isRowNext = viewModel.nextLayout === 'row';
   return (
     <ScreenHeader
       title={t('analyser.compare.title')}
-      subtitle={getSubtitle(viewModel)}
+      subtitle={getSubtitle(viewModel, isNarrow)}
       actions={
         <>
           <IconButton

@@ -12,7 +12,7 @@ type Props = CompareSources & {onReplace: (paneName: PaneName) => void};
 
 export function CompareWorkspace({onReplace, ...sources}: Props) {
   const viewModel = useCompareViewModel(sources);
-  const {player, keyPositions, editor} = viewModel.controlledPane;
+  const {player, keyPositions, editor, timing} = viewModel.controlledPane;
   return (
     <WorkspaceLayout
       header={<CompareHeader viewModel={viewModel} />}
@@ -35,6 +35,7 @@ export function CompareWorkspace({onReplace, ...sources}: Props) {
       controls={
         <PlaybackControls
           player={player}
+          isRetimed={timing.isRetimed}
           positionFrameIndexes={Object.values(keyPositions ?? {}).map(
             position => position.frameIndex,
           )}
@@ -43,7 +44,11 @@ export function CompareWorkspace({onReplace, ...sources}: Props) {
           )}
           readout={
             keyPositions && (
-              <ImpactReadout player={player} keyPositions={keyPositions} />
+              <ImpactReadout
+                isRetimed={timing.isRetimed}
+                player={player}
+                keyPositions={keyPositions}
+              />
             )
           }
         />

@@ -6,7 +6,7 @@ import {getTimestampMs} from 'features/timeline/frameTable';
 import {usePlayerState} from 'hooks/usePlayerState';
 import {t} from 'i18n';
 
-type Props = {player: Player; keyPositions: KeyPositions};
+type Props = {player: Player; keyPositions: KeyPositions; isRetimed: boolean};
 
 function getCaption(frameOffset: number): string {
   if (frameOffset === 0) {
@@ -15,10 +15,11 @@ function getCaption(frameOffset: number): string {
   return t(`analyser.compare.${frameOffset < 0 ? 'toImpact' : 'afterImpact'}`);
 }
 
-/** The distance from impact: in seconds, or in frames if the video is retimed slow motion. */
+/** The distance from impact: in seconds, or in frames if the video is or may be retimed. */
 export function ImpactReadout({
   player,
   keyPositions: {address, top, impact},
+  isRetimed,
 }: Props) {
   const frameIndex = usePlayerState(player, state => state.frameIndex);
   const frameOffset = frameIndex - impact.frameIndex;
@@ -29,10 +30,11 @@ export function ImpactReadout({
     top: top.timestampMs,
     impact: impact.timestampMs,
   });
-  const value = tempo?.isRealTime
-    ? t('analyser.playback.seconds', {
-        seconds: (Math.abs(offsetMs) / 1000).toFixed(3),
-      })
-    : t('analyser.compare.frames', {count: Math.abs(frameOffset)});
+  const value =
+    tempo?.isRealTime && !isRetimed
+      ? t('analyser.playback.seconds', {
+          seconds: (Math.abs(offsetMs) / 1000).toFixed(3),
+        })
+      : t('analyser.compare.frames', {count: Math.abs(frameOffset)});
   return <Readout value={value} caption={getCaption(frameOffset)} />;
 }

@@ -5,6 +5,7 @@ import {useSwingAnalysis} from 'hooks/swing-analysis/useSwingAnalysis';
 import type {DrawingTools} from 'hooks/useDrawingTools';
 import {usePlayer} from 'hooks/usePlayer';
 import {useStoredDrawingEditor} from 'hooks/useStoredDrawingEditor';
+import {useVideoTiming} from 'hooks/useVideoTiming';
 import {useMemo, useState} from 'react';
 import {useServices} from 'services/ServicesContext';
 import type {PaneName, PaneSource} from './types';
@@ -30,6 +31,7 @@ export function usePane(
     player,
     isReadOnly: true,
   });
+  const timing = useVideoTiming(reference, video, analysis.keyPositions);
   const {currentData: review} = useGetReviewQuery(
     reference.kind === 'review' ? reference.reviewId : skipToken,
   );
@@ -48,6 +50,7 @@ export function usePane(
     editor,
     reviewDrawings,
     analysis,
+    timing,
     // Where a zoomed pane has to show stills, opening it zoomed would make playback jerky.
     subject: canTransformVideoSurface ? analysis.document.golfer : null,
     keyPositions: analysis.keyPositions,

@@ -1,12 +1,16 @@
 import type {KeyPositionName} from 'features/analysis/videoAnalysis';
 import {getInitialAlignment, type Alignment} from 'features/compare/alignment';
-import {pauseAtFrame} from 'features/playback/framePosition';
-import {linkPlayers, measureOffsetMs} from 'features/playback/linkPlayers';
+import {resolveTimeScale} from 'features/compare/timeScales';
+import {getFramePosition, pauseAtFrame} from 'features/playback/framePosition';
+import {linkPlayers} from 'features/playback/linkPlayers';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useServices} from 'services/ServicesContext';
 import type {Pane} from './usePane';
 
-/** The sync lock. While locked, the pane with the higher frame rate leads, so that a step skips no frame of either. */
+/**
+ * The sync lock. The pane with the larger time scale leads, so that no decoder exceeds the
+ * chosen rate. At equal scales the higher frame rate leads, so that a step skips no frame.
+ */
 export function usePaneSync(
   first: Pane,
   second: Pane,
@@ -21,18 +25,38 @@ export function usePaneSync(
       recordingOffsetMs,
     ),
   );
+  // Two views of one swing share a clock, however slow that swing is.
+  const timeRatio =
+    recordingOffsetMs === undefined
+      ? resolveTimeScale(second.timing, first.timing) /
+        resolveTimeScale(first.timing, second.timing)
+      : 1;
   const isFirstLeading =
-    Math.round(first.video.frameRate) >= Math.round(second.video.frameRate);
+    timeRatio === 1
+      ? Math.round(first.video.frameRate) >= Math.round(second.video.frameRate)
+      : timeRatio < 1;
   const [leader, follower] = isFirstLeading ? [first, second] : [second, first];
-  const followerOffsetMs = isFirstLeading
-    ? alignment.offsetMs
-    : -alignment.offsetMs;
+  const followerTimeRatio = isFirstLeading ? timeRatio : 1 / timeRatio;
+  const followerOffsetMs =
+    alignment.timestampsMs[follower.name] -
+    alignment.timestampsMs[leader.name] * followerTimeRatio;
 
   useEffect(() => {
     if (isLocked) {
-      return linkPlayers(leader.player, follower.player, followerOffsetMs);
+      return linkPlayers(
+        leader.player,
+        follower.player,
+        followerOffsetMs,
+        followerTimeRatio,
+      );
     }
-  }, [isLocked, leader.player, follower.player, followerOffsetMs]);
+  }, [
+    isLocked,
+    leader.player,
+    follower.player,
+    followerOffsetMs,
+    followerTimeRatio,
+  ]);
 
   function pauseBoth() {
     leader.player.pause();
@@ -41,7 +65,10 @@ export function usePaneSync(
 
   function alignAtCurrentFrames(basis: Alignment['basis']) {
     setAlignment({
-      offsetMs: measureOffsetMs(first.player, second.player),
+      timestampsMs: {
+        first: getFramePosition(first.player).timestampMs,
+        second: getFramePosition(second.player).timestampMs,
+      },
       basis,
     });
   }
@@ -82,6 +109,7 @@ export function usePaneSync(
   return {
     isLocked,
     alignmentBasis: alignment.basis,
+    isTimeScaled: timeRatio !== 1,
     leader,
     hasKeyPositions,
     pauseBoth,
