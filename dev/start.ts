@@ -8,7 +8,7 @@ import {startPhoneMetro, startPreviewMetro} from './stack/metroServers';
 import {assertPortIsFree, isPortReachable, loopbackHost} from './stack/ports';
 import {runStack} from './stack/runStack';
 
-const defaultRedisPort = 6379;
+const DEFAULT_REDIS_PORT = 6379;
 
 async function readFreePort(
   settingName: string,
@@ -21,7 +21,7 @@ async function readFreePort(
 
 async function warnIfRedisIsDown(redisUrl: string): Promise<void> {
   const {hostname, host, port} = new URL(redisUrl);
-  if (!(await isPortReachable(hostname, Number(port || defaultRedisPort)))) {
+  if (!(await isPortReachable(hostname, Number(port || DEFAULT_REDIS_PORT)))) {
     console.warn(
       `Redis is unavailable at ${host}: background jobs are paused.`,
     );

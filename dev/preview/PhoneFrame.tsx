@@ -10,10 +10,10 @@ import {
   type EdgeInsets,
 } from 'react-native-safe-area-context';
 
-const minNotchedPhoneLength = 800;
+const MIN_NOTCHED_PHONE_LENGTH = 800;
 
 function getPhoneInsets(width: number, height: number): EdgeInsets {
-  const hasNotch = Math.max(width, height) >= minNotchedPhoneLength;
+  const hasNotch = Math.max(width, height) >= MIN_NOTCHED_PHONE_LENGTH;
   if (width > height) {
     const side = hasNotch ? 47 : 0;
     return {top: 0, bottom: hasNotch ? 21 : 0, left: side, right: side};

@@ -13,7 +13,7 @@ import {stateDirectory} from './paths';
 import {findFreePort, loopbackHost} from './ports';
 
 /** Every development sign-in comes from one address, which production limits would block. */
-const developmentRateLimit = '100000';
+const DEVELOPMENT_RATE_LIMIT = '100000';
 
 export type BackendOptions = {
   databaseUrl: string;
@@ -68,9 +68,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     LISTEN_ADDRESS: `${apiHost}:${apiPort}`,
     STORAGE_DIRECTORY: path.join(directory, 'media'),
     CORS_ORIGINS: options.corsOrigins.join(','),
-    CODE_REQUESTS_PER_EMAIL: developmentRateLimit,
-    AUTH_REQUESTS_PER_ADDRESS: developmentRateLimit,
-    LINK_REQUESTS_PER_USER: developmentRateLimit,
+    CODE_REQUESTS_PER_EMAIL: DEVELOPMENT_RATE_LIMIT,
+    AUTH_REQUESTS_PER_ADDRESS: DEVELOPMENT_RATE_LIMIT,
+    LINK_REQUESTS_PER_USER: DEVELOPMENT_RATE_LIMIT,
     LOG_LEVEL: 'warn',
   };
   const server = await startGoServer(executablePath, apiUrl, environment);

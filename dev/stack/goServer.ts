@@ -7,7 +7,7 @@ import which from 'which';
 import {serverDirectory} from './paths';
 import {StartupError} from './StartupError';
 
-const readinessPollMs = 100;
+const READINESS_POLL_MS = 100;
 
 export type GoServer = {stop(): Promise<void>};
 
@@ -57,7 +57,7 @@ export async function startGoServer(
         `The Go server exited with code ${child.exitCode} during startup.`,
       );
     }
-    await sleep(readinessPollMs);
+    await sleep(READINESS_POLL_MS);
   }
 
   return {

@@ -7,7 +7,7 @@ const outputDirectory = path.join(projectDirectory, 'build/screens');
 const smallPhone = {width: 320, height: 568};
 const regularPhone = {width: 390, height: 844};
 const landscapePhone = {width: 844, height: 390};
-const layoutDelayMs = 350;
+const LAYOUT_DELAY_MS = 350;
 
 async function expectNoSeriousViolation(
   page: Page,
@@ -37,7 +37,7 @@ export async function captureState(
   ];
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(layoutDelayMs);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: path.join(outputDirectory, `${stateName}-${viewport.width}.png`),
     });

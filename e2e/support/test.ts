@@ -6,7 +6,8 @@ import type {AccountProfile} from '../../dev/seed/demoAccounts';
 import {fetchCaughtCodes} from '../../dev/preview/panel/caughtCodes';
 
 /** Chromium logs each non-2xx response and refused connection, which tests cause on purpose. */
-const networkLogPattern = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_LOG_PATTERN =
+  /^(Failed to load resource|WebSocket connection to)/;
 
 type Fixtures = {
   /** Opens the app on a new simulated phone with empty storage. */
@@ -42,7 +43,7 @@ export const test = base.extend<Fixtures>({
       page.on('console', message => {
         if (
           message.type() === 'error' &&
-          !networkLogPattern.test(message.text())
+          !NETWORK_LOG_PATTERN.test(message.text())
         ) {
           errorMessages.push(message.text());
         }

@@ -20,8 +20,6 @@ const ADVERTISING_INTERVAL_MS = 400;
 const CONNECT_DURATION_MS = 300;
 const MAX_PACKET_LENGTH = 20;
 
-export type FakeRadio = ReturnType<typeof createFakeBluetooth>['radio'];
-
 /** A Bluetooth adapter with `monitor` and one unrelated device in range. */
 export function createFakeBluetooth(monitor: FakeR10) {
   const adapterStates = createEmitter<AdapterState>();

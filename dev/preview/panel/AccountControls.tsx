@@ -3,7 +3,7 @@ import {demoCoach, demoLearner} from '../../seed/demoAccounts';
 import type {CaughtCode} from '../../stack/mailCatcher';
 import {fetchCaughtCodes} from './caughtCodes';
 
-const codePollIntervalMs = 1500;
+const CODE_POLL_INTERVAL_MS = 1500;
 
 export function AccountControls({
   signIn,
@@ -17,7 +17,7 @@ export function AccountControls({
     const timer = setInterval(async () => {
       const codes = await fetchCaughtCodes().catch(() => []);
       setNewestCode(codes[0]);
-    }, codePollIntervalMs);
+    }, CODE_POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

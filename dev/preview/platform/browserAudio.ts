@@ -2,7 +2,7 @@ import type {AudioPlayer} from 'services/audio/AudioPlayer';
 import type {AudioRecorder} from 'services/audio/AudioRecorder';
 import type {FileStore} from 'services/file-store/FileStore';
 
-const progressIntervalMs = 40;
+const PROGRESS_INTERVAL_MS = 40;
 
 export function createBrowserAudioRecorder(
   fileStore: FileStore,
@@ -26,7 +26,7 @@ export function createBrowserAudioRecorder(
         analyser.getFloatTimeDomainData(samples);
         const level = Math.min(1, Math.sqrt(Math.max(0, ...samples)));
         onProgress({positionMs: performance.now() - startTimeMs, level});
-      }, progressIntervalMs);
+      }, PROGRESS_INTERVAL_MS);
 
       finishRecording = async () => {
         clearInterval(timer);
@@ -60,7 +60,7 @@ export function createBrowserAudioPlayer(fileStore: FileStore): AudioPlayer {
         if (!audio.paused && !audio.seeking) {
           handlers.onProgress(audio.currentTime * 1000);
         }
-      }, progressIntervalMs);
+      }, PROGRESS_INTERVAL_MS);
     },
     pause: async () => audio.pause(),
     resume: () => audio.play(),

@@ -5,7 +5,7 @@ import Svg, {Circle, G, Path} from 'react-native-svg';
 import {colors} from 'theme';
 import {styles} from './styles';
 
-const arcPath = 'M 128 22 A 63 63 0 1 0 117 143';
+const ARC_PATH = 'M 128 22 A 63 63 0 1 0 117 143';
 const glowStrokeWidths = [26, 20, 15, 10];
 
 type Props = {width?: number; icon?: LucideIcon};
@@ -25,12 +25,12 @@ export function BrandMark({width = 200, icon}: Props) {
           {glowStrokeWidths.map(strokeWidth => (
             <Path
               key={strokeWidth}
-              d={arcPath}
+              d={ARC_PATH}
               strokeWidth={strokeWidth}
               opacity={0.045}
             />
           ))}
-          <Path d={arcPath} strokeWidth={5.5} />
+          <Path d={ARC_PATH} strokeWidth={5.5} />
         </G>
         <Path
           d="M 148 129 L 194 102"

@@ -5,7 +5,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {styles} from './styles';
 
-const compactWindowHeight = 700;
+const COMPACT_WINDOW_HEIGHT = 700;
 
 export type StateAction = {
   label: string;
@@ -31,7 +31,7 @@ export function EmptyState({
   secondaryAction,
   isInline = false,
 }: Props) {
-  const isCompact = useWindowDimensions().height < compactWindowHeight;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const content = (
     <View style={styles.content}>
       <BrandMark icon={icon} width={isCompact || isInline ? 130 : 200} />

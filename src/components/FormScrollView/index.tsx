@@ -11,8 +11,8 @@ import {
 import {styles} from './styles';
 
 /** Leaves room for the field's hint or error. */
-const clearanceBelowField = 40;
-const scrollEventIntervalMs = 16;
+const CLEARANCE_BELOW_FIELD = 40;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 type Props = {contentContainerStyle: StyleProp<ViewStyle>; children: ReactNode};
 
@@ -31,7 +31,7 @@ export function FormScrollView({contentContainerStyle, children}: Props) {
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
       (_left, top, _width, height) => {
-        const y = top + height + clearanceBelowField - visibleHeight;
+        const y = top + height + CLEARANCE_BELOW_FIELD - visibleHeight;
         if (y > scrollOffset.current) {
           scrollView.current?.scrollTo({y});
         }
@@ -44,7 +44,7 @@ export function FormScrollView({contentContainerStyle, children}: Props) {
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
-      scrollEventThrottle={scrollEventIntervalMs}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onLayout={revealFocusedField}
       onScroll={({nativeEvent}) => {
         scrollOffset.current = nativeEvent.contentOffset.y;

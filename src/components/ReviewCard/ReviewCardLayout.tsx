@@ -12,7 +12,7 @@ import type {ReactNode} from 'react';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {styles} from './styles';
 
-const minWindowWidthForChevron = 360;
+const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 type Props = {
   title: string;
@@ -37,7 +37,8 @@ export function ReviewCardLayout({
   footer,
   onPress,
 }: Props) {
-  const hasChevron = useWindowDimensions().width >= minWindowWidthForChevron;
+  const hasChevron =
+    useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
   return (
     <View style={styles.item}>
       <Card testID="review-card">

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {styles} from './styles';
 
 /** The server rejects a longer query. */
-const maxQueryLength = 60;
-const debounceDelayMs = 250;
+const MAX_QUERY_LENGTH = 60;
+const DEBOUNCE_DELAY_MS = 250;
 
 type Props = {
   label: string;
@@ -18,7 +18,7 @@ type Props = {
 export function SearchField({onSearch, ...fieldProps}: Props) {
   const [text, setText] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => onSearch(text.trim()), debounceDelayMs);
+    const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [onSearch, text]);
 
@@ -28,7 +28,7 @@ export function SearchField({onSearch, ...fieldProps}: Props) {
         value={text}
         autoCorrect={false}
         inputMode="search"
-        maxLength={maxQueryLength}
+        maxLength={MAX_QUERY_LENGTH}
         onChangeText={setText}
         {...fieldProps}
       />

@@ -6,8 +6,8 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-const transitionDurationMs = 180;
-const slideDistance = 64;
+const TRANSITION_DURATION_MS = 180;
+const SLIDE_DISTANCE = 64;
 
 /** Keeps the sheet mounted until its exit animation has ended. */
 export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
@@ -32,10 +32,10 @@ export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
       return;
     }
     progress.set(
-      withTiming(isVisible ? 1 : 0, {duration: transitionDurationMs}),
+      withTiming(isVisible ? 1 : 0, {duration: TRANSITION_DURATION_MS}),
     );
     if (!isVisible) {
-      const timer = setTimeout(unmountSheet, transitionDurationMs);
+      const timer = setTimeout(unmountSheet, TRANSITION_DURATION_MS);
       return () => clearTimeout(timer);
     }
   }, [isMounted, isVisible, progress]);
@@ -43,7 +43,7 @@ export function useSheetTransition(isVisible: boolean, onHidden?: () => void) {
   const backdropStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
   const sheetStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{translateY: (1 - progress.get()) * slideDistance}],
+    transform: [{translateY: (1 - progress.get()) * SLIDE_DISTANCE}],
   }));
 
   const markPresented = () => {

@@ -17,7 +17,7 @@ const appearances = {
 type ToastKind = keyof typeof appearances;
 
 /** The offset clears the header, so that its buttons stay reachable. */
-const headerClearance = 60;
+const HEADER_CLEARANCE = 60;
 
 export function showToast(kind: ToastKind, message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
@@ -48,7 +48,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.host}>
-      <Toast config={toastConfig} topOffset={insets.top + headerClearance} />
+      <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />
     </View>
   );
 }

@@ -4,7 +4,6 @@ import {createRecordSlice} from 'data/records/createRecordSlice';
 import type {OwnedRecord} from 'data/records/types';
 
 export type VideoCategory = Schemas['Category'];
-export type VideoSource = Schemas['VideoSource'];
 export type ShotClip = Schemas['ShotClip'];
 
 /** The fields that sync between phones and can be edited. */

@@ -46,7 +46,6 @@ export const capture = {
     other: 'Open the latest clip, %{count} saved',
   },
   replay: {
-    title: 'Replay',
     rate: 'Replay · %{rate}×',
     close: 'Close the replay',
   },

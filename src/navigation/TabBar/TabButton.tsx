@@ -6,7 +6,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 import {styles} from './styles';
 
-const maxBadgeCount = 99;
+const MAX_BADGE_COUNT = 99;
 
 type Props = {
   icon: LucideIcon;
@@ -41,7 +41,7 @@ export function TabButton({
         {hasBadge && (
           <View style={styles.badge}>
             <Text variant="tab" allowFontScaling={false} numberOfLines={1}>
-              {Math.min(badgeCount, maxBadgeCount)}
+              {Math.min(badgeCount, MAX_BADGE_COUNT)}
             </Text>
           </View>
         )}

@@ -12,11 +12,3 @@ export type CaptureOutcome = {
   /** The connected camera's view, whose time is `offsetMs` ahead of `video`'s. */
   secondView?: {video: Video; offsetMs?: number};
 };
-
-export type BallWatch = {
-  /** Null unless auto-capture is running. */
-  region: BallRegion | null;
-  phase: AutoCapturePhase;
-  onMove(center: Point): void;
-  onReport(report: BallReport): void;
-};

@@ -36,5 +36,3 @@ export function useConnectedCamera(isNeeded: boolean) {
 
   return {status, recorder, rejoin: cameraAddress ? rejoin : undefined};
 }
-
-export type ConnectedCameraState = ReturnType<typeof useConnectedCamera>;

@@ -58,5 +58,3 @@ export function usePhoneCamera(isNeeded: boolean) {
     },
   };
 }
-
-export type PhoneCameraState = ReturnType<typeof usePhoneCamera>;

@@ -10,7 +10,7 @@ import {View} from 'react-native';
 import {useServices} from 'services/ServicesContext';
 import {styles} from './styles';
 
-const avatarSidePx = 512;
+const AVATAR_SIDE_PX = 512;
 
 export function AvatarEditor({user}: {user: User}) {
   const dispatch = useAppDispatch();
@@ -18,7 +18,7 @@ export function AvatarEditor({user}: {user: User}) {
   const {isPending, trackRequest} = useRequestFeedback();
 
   const changeAvatar = async () => {
-    const image = await photoLibrary.pickImage(avatarSidePx);
+    const image = await photoLibrary.pickImage(AVATAR_SIDE_PX);
     if (image) {
       await dispatch(setAvatar(image.path)).finally(() =>
         fileStore.remove(image.path),

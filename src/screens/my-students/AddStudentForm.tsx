@@ -9,7 +9,7 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 /** The server rejects a longer text. It ignores case, spaces and dashes. */
-const maxLearnerCodeLength = 40;
+const MAX_LEARNER_CODE_LENGTH = 40;
 
 const resolver = zodResolver(
   z.object({
@@ -46,7 +46,7 @@ export function AddStudentForm({onAdded}: {onAdded: () => void}) {
         hint={t('coaching.students.learnerIdHint')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={maxLearnerCodeLength}
+        maxLength={MAX_LEARNER_CODE_LENGTH}
         onSubmitEditing={() => addStudent()}
       />
       <Button

@@ -29,8 +29,8 @@ export type PlayerLibrary = Pick<
 >;
 
 /** Bounds how late a walkthrough event can be replayed. */
-const progressIntervalSeconds = 0.04;
-const silenceDb = -60;
+const PROGRESS_INTERVAL_SECONDS = 0.04;
+const SILENCE_DB = -60;
 const voiceSettings = {
   AudioChannels: 1,
   AudioSamplingRate: 44_100,
@@ -38,7 +38,7 @@ const voiceSettings = {
 };
 
 function convertDbToLevel(meteringDb: number): number {
-  return Math.min(1, Math.max(0, 1 - meteringDb / silenceDb));
+  return Math.min(1, Math.max(0, 1 - meteringDb / SILENCE_DB));
 }
 
 export function createNitroAudioRecorder(
@@ -47,11 +47,11 @@ export function createNitroAudioRecorder(
 ): AudioRecorder {
   return {
     async startRecording(path, onProgress) {
-      sound.setSubscriptionDuration(progressIntervalSeconds);
+      sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
       sound.addRecordBackListener(({currentPosition, currentMetering}) =>
         onProgress({
           positionMs: currentPosition,
-          level: convertDbToLevel(currentMetering ?? silenceDb),
+          level: convertDbToLevel(currentMetering ?? SILENCE_DB),
         }),
       );
       await sound.startRecorder(
@@ -75,7 +75,7 @@ export function createNitroAudioPlayer(
   return {
     async start(path, handlers) {
       isPaused = false;
-      sound.setSubscriptionDuration(progressIntervalSeconds);
+      sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
       sound.addPlayBackListener(({currentPosition}) =>
         handlers.onProgress(currentPosition),
       );

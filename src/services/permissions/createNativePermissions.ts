@@ -16,8 +16,8 @@ export type PermissionsLibrary = Pick<
 
 type HostPlatform = {OS: string; Version: string | number};
 
-const firstApiLevelWithBluetoothPermissions = 31;
-const firstApiLevelWithScopedStorage = 29;
+const FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS = 31;
+const FIRST_API_LEVEL_WITH_SCOPED_STORAGE = 29;
 
 function listNativePermissions(
   name: PermissionName,
@@ -35,7 +35,8 @@ function listNativePermissions(
       if (isIos) {
         return ['ios.permission.BLUETOOTH'];
       }
-      return Number(platform.Version) >= firstApiLevelWithBluetoothPermissions
+      return Number(platform.Version) >=
+        FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS
         ? [
             'android.permission.BLUETOOTH_SCAN',
             'android.permission.BLUETOOTH_CONNECT',
@@ -46,7 +47,7 @@ function listNativePermissions(
       if (isIos) {
         return ['ios.permission.PHOTO_LIBRARY'];
       }
-      return Number(platform.Version) >= firstApiLevelWithScopedStorage
+      return Number(platform.Version) >= FIRST_API_LEVEL_WITH_SCOPED_STORAGE
         ? []
         : ['android.permission.WRITE_EXTERNAL_STORAGE'];
     case 'localNetwork':

@@ -9,7 +9,7 @@ import {t} from 'i18n';
 import {FlatList, Image, StyleSheet, View} from 'react-native';
 import {styles} from '../styles';
 
-const stillSidePx = 240;
+const STILL_SIDE_PX = 240;
 
 type CommonProps = {
   video: VideoFile;
@@ -24,7 +24,7 @@ function MarkedFrame({
   frameIndex,
   index,
 }: CommonProps & {frameIndex: number; index: number}) {
-  const still = useFrameStill(video, frameIndex, stillSidePx);
+  const still = useFrameStill(video, frameIndex, STILL_SIDE_PX);
   const isCurrent = usePlayerState(
     player,
     state => state.frameIndex === frameIndex,

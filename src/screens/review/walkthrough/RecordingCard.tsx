@@ -9,12 +9,12 @@ import {View} from 'react-native';
 import {styles} from './styles';
 import type {WalkthroughRecorder} from './useWalkthroughRecorder';
 
-const timerIntervalMs = 250;
+const TIMER_INTERVAL_MS = 250;
 
 export function RecordingCard({recorder}: {recorder: WalkthroughRecorder}) {
   const [, renderAgain] = useReducer((tickCount: number) => tickCount + 1, 0);
   useEffect(() => {
-    const timer = setInterval(renderAgain, timerIntervalMs);
+    const timer = setInterval(renderAgain, TIMER_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

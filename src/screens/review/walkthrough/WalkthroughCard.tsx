@@ -12,7 +12,7 @@ import {styles} from './styles';
 import {Waveform} from './Waveform';
 
 /** The card shows the position at this resolution, so it does not render on every audio report. */
-const displayStepMs = 250;
+const DISPLAY_STEP_MS = 250;
 
 type Props = {
   title: string;
@@ -34,8 +34,8 @@ export function WalkthroughCard({
   const positionMs = useSyncExternalStore(playback.subscribe, () =>
     Math.min(
       durationMs,
-      Math.floor(playback.getState().positionMs / displayStepMs) *
-        displayStepMs,
+      Math.floor(playback.getState().positionMs / DISPLAY_STEP_MS) *
+        DISPLAY_STEP_MS,
     ),
   );
   return (

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {colors} from 'theme';
 import {styles, waveformHeight} from './styles';
 
-const minBarHeight = 4;
+const MIN_BAR_HEIGHT = 4;
 
 type Props = {
   levels: readonly number[] | undefined;
@@ -29,7 +29,7 @@ export function Waveform({levels = [], positionMs, durationMs, onSeek}: Props) {
             index < fraction * WAVEFORM_BAR_COUNT && styles.playedBar,
             {
               height: Math.max(
-                minBarHeight,
+                MIN_BAR_HEIGHT,
                 Math.min(1, levels[index] ?? 0) * waveformHeight,
               ),
             },
