@@ -3,7 +3,12 @@ import {getDemoVideoPaths} from '../../dev/seed/videos/catalog';
 import {importReference} from '../support/analyser';
 import {navigate, pressButton, setNetworkMode, signIn} from '../support/app';
 import {captureState} from '../support/captureState';
-import {test} from '../support/reviews';
+import {
+  createReview,
+  getReviewCards,
+  openReviewTab,
+  test,
+} from '../support/reviews';
 import {enterCode, requestCodeInForm} from '../support/signInForm';
 import {expect} from '../support/test';
 import {getVideoCard} from '../support/videos';
@@ -76,4 +81,34 @@ test('coach profile, students and publishing', async ({
   await captureState(phone, 'my-students');
   await navigate(phone, 'EditProfile');
   await captureState(phone, 'edit-profile');
+});
+
+test('private coach page', async ({phone, pair}) => {
+  await navigate(phone, 'CoachPage', {coachId: pair.coach.user.id});
+  await expect(phone.getByText('This page isn’t public')).toBeVisible();
+  await captureState(phone, 'coach-page-private');
+});
+
+test('queued and overtaken cancellation', async ({phone, pair}) => {
+  const reviewId = await createReview(pair);
+  await signIn(phone, pair.learner);
+  await openReviewTab(phone, 'Pending');
+  await getReviewCards(phone).getByRole('button').click();
+  await expect(phone.getByTestId('picture')).toBeVisible();
+  await setNetworkMode(phone, 'offline');
+  await pressButton(phone, 'Cancel review');
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Cancel review'})
+    .click();
+  await expect(getReviewCards(phone)).toContainText('Cancelling');
+  await captureState(phone, 'reviews-cancelling');
+  await pair.coach.http.post(`/reviews/${reviewId}/complete`, {
+    mutationId: randomUUID(),
+    comment: 'Good turn.',
+  });
+  await setNetworkMode(phone, 'online');
+  await openReviewTab(phone, 'Reviewed');
+  await phone.getByRole('button', {name: 'Dismiss'}).waitFor();
+  await captureState(phone, 'reviews-cancellation-refused');
 });

@@ -3,6 +3,7 @@ import {registerCaptureListeners} from 'data/capture/recoverRecordings';
 import {registerMediaListeners} from 'data/media/mediaListeners';
 import {registerMonitorListeners} from 'data/monitor/monitorListeners';
 import {registerReviewAudioListeners} from 'data/reviews/reviewAudio';
+import {registerReviewCacheListeners} from 'data/reviews/reviewCacheListeners';
 import {registerDraftListeners} from 'data/reviews/reviewDraftThunks';
 import type {AppStartListening} from './types';
 
@@ -14,4 +15,5 @@ export const LISTENER_REGISTRARS: ((start: AppStartListening) => void)[] = [
   registerMediaListeners,
   registerMonitorListeners,
   registerReviewAudioListeners,
+  registerReviewCacheListeners,
 ];
