@@ -21,10 +21,12 @@ function canBridge(
   knots: PathKnot[],
   startIndex: number,
   endIndex: number,
+  movementScale: number,
 ): boolean {
   const start = knots[startIndex];
   const end = knots[endIndex];
-  const distancePx = Math.hypot(end.x - start.x, end.y - start.y);
+  const distancePx =
+    Math.hypot(end.x - start.x, end.y - start.y) / movementScale;
   const isCorrection =
     (start.isMarker || end.isMarker) &&
     knots.filter(knot => knot.isMarker).length > 1;
@@ -37,9 +39,14 @@ function canBridge(
 /**
  * Gives a point for each value of `progresses` (ascending). Interpolating by
  * change instead of time keeps the point still on a repeated frame. In a gap
- * that cannot be bridged, the confidence is 0.
+ * that cannot be bridged, the confidence is 0. `movementScale` multiplies the
+ * distances that are bridged.
  */
-export function fillPath(knots: PathKnot[], progresses: number[]): PathPoint[] {
+export function fillPath(
+  knots: PathKnot[],
+  progresses: number[],
+  movementScale: number,
+): PathPoint[] {
   const indexes = knots.flatMap((knot, index) =>
     knot.confidence >= MIN_TRACE_CONFIDENCE ? [index] : [],
   );
@@ -65,7 +72,12 @@ export function fillPath(knots: PathKnot[], progresses: number[]): PathPoint[] {
     }
     const fraction =
       (progress - start.progress) / (end.progress - start.progress);
-    const confidence = canBridge(knots, indexes[slot], indexes[slot + 1])
+    const confidence = canBridge(
+      knots,
+      indexes[slot],
+      indexes[slot + 1],
+      movementScale,
+    )
       ? Math.min(start.confidence, end.confidence)
       : 0;
     return {...interpolatePoint(start, end, fraction), confidence};

@@ -14,7 +14,7 @@ export const GRID_CELL_COUNT = GRID_COLUMN_COUNT * GRID_ROW_COUNT;
 /** The hands go further above the body's centre than below it. */
 const CENTER_ROW = 21;
 /** Skipping cells below this share of the probability keeps a blur cheap. */
-const NEGLIGIBLE_PROBABILITY = 1e-6;
+const NEGLIGIBLE_PROBABILITY = 1e-5;
 /** Lets the hands reappear anywhere, as they must at a marker. */
 const JUMP_PROBABILITY = 1e-13;
 const KERNEL_RADIUS_SIGMAS = 3;

@@ -23,6 +23,8 @@ const MAX_REACH = 1.4;
 const LUMA_SCALE = 60;
 /** With less foreground around it, a position is empty and is not scored. */
 const MIN_FOREGROUND = 0.015;
+/** Neighbouring keyframes repeat their errors. At full weight, a wrong path looks certain. */
+const EVIDENCE_SHARE = 0.7;
 const MARKER_SIGMA_PX = 3.5;
 /** Keeps the grid valid for a marker that lies outside it. */
 const MARKER_FLOOR = 1e-20;
@@ -88,11 +90,14 @@ export function measureHandsLikelihood(
   model: HandsModel,
 ): Grid {
   const scoreAgainstClub = createClubScorer(motion, club, pace, model);
-  const emptyLikelihood = Math.exp(model.weights.empty);
+  const emptyLikelihood = Math.exp(EVIDENCE_SHARE * model.weights.empty);
   return fillGrid(model.bodyCenter, (x, y) =>
     getAreaMean(motion.foreground, x, y, AREA_SIDE_PX) < MIN_FOREGROUND
       ? emptyLikelihood
-      : Math.exp(scoreAppearance(motion, model, x, y) + scoreAgainstClub(x, y)),
+      : Math.exp(
+          EVIDENCE_SHARE *
+            (scoreAppearance(motion, model, x, y) + scoreAgainstClub(x, y)),
+        ),
   );
 }
 

@@ -27,11 +27,10 @@ import {CLUB_WEIGHTS, HANDS_WEIGHTS} from './weights';
 /** The stabilised marker of each keyframe, if it has one. */
 type KeyframeMarkers = (Point | undefined)[];
 
-/**
- * Neighbouring keyframes repeat the same evidence, so the model is too sure of
- * itself. These probabilities count as a confidence of 0.5.
- */
-const BREAK_PROBABILITIES = {clubHead: 0.72, hands: 0.8};
+/** The probabilities that count as a confidence of 0.5: a wrong line is worse than a broken one. */
+const BREAK_PROBABILITIES = {clubHead: 0.65, hands: 0.76};
+/** How far each target moves, relative to the club head. */
+const MOVEMENT_SCALES = {clubHead: 1, hands: 0.4};
 /** A shaft that ends this near the edge has its club head outside the picture. */
 const BORDER_PX = 3;
 
@@ -139,8 +138,10 @@ export function solveTrace(
       };
     },
   );
-  return fillPath(knots, progresses).map(({x, y, confidence}, index) => {
-    const {shift} = samples[index];
-    return {x: x + shift.x, y: y + shift.y, confidence};
-  });
+  return fillPath(knots, progresses, MOVEMENT_SCALES[target]).map(
+    ({x, y, confidence}, index) => {
+      const {shift} = samples[index];
+      return {x: x + shift.x, y: y + shift.y, confidence};
+    },
+  );
 }

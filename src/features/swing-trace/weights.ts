@@ -32,37 +32,37 @@ export const CLUB_WEIGHTS = {
 /** The log-likelihood of the hands at a position, weighted in the same way. */
 export const HANDS_WEIGHTS = {
   /** No foreground nearby. No other feature is measured there. */
-  empty: 2,
+  empty: 1.88,
   /** Mean motion over a small and a large square. */
-  fastBlob: 2,
-  fastArea: 3.66,
-  movingBlob: 2.82,
-  movingArea: 2.82,
-  foregroundBlob: 1.93,
-  foregroundArea: -2.74,
+  fastBlob: 2.3,
+  fastArea: 4.6,
+  movingBlob: 3.26,
+  movingArea: 3.27,
+  foregroundBlob: 2.24,
+  foregroundArea: -4.5,
   /** Motion further from the body: the hands are the end of the arms. */
-  movingBeyond: -2.12,
+  movingBeyond: -3.13,
   /** Distance from the body's centre, within an arm's reach and beyond it. */
-  reach: 2.3,
-  overreach: -2,
+  reach: 2.72,
+  overreach: -2.21,
   /** Difference from the luma at the marker. */
-  lumaChange: -0.89,
+  lumaChange: -0.88,
   /** On the shaft's line, and where on it. */
-  onShaft: 1.33,
-  onShaftMoving: 1.38,
-  onBareShaft: -4.04,
-  atShaftEnd: 2.47,
-  atThickening: 1.13,
+  onShaft: 1.97,
+  onShaftMoving: 1.89,
+  onBareShaft: -4.47,
+  atShaftEnd: 1.99,
+  atThickening: 1.24,
   /** Distance from the club head, which counts for more in a fast phase. */
-  clubHeadDistance: 1,
-  atClubLength: 2,
+  clubHeadDistance: 1.12,
+  atClubLength: 1.72,
   /** A high club can point at the camera, with its head over the hands. */
-  atHighClubHead: -0.9,
-  atLowClubHead: -1.9,
+  atHighClubHead: -0.68,
+  atLowClubHead: -2.02,
   /** Height, while the club is at the top. */
-  riseAtTop: 0.7,
+  riseAtTop: 1,
   /** Near the position at address, while the club head is low. */
-  atAddress: 2.69,
+  atAddress: 4.8,
 };
 
 export type ClubFeatures = typeof CLUB_WEIGHTS;

@@ -34,7 +34,7 @@ export function createBallEditing(
         setMode('pointingAtBall');
         return;
       }
-      setMode('viewing');
+      setMode(ball?.flightPoints.length === 0 ? 'placingLanding' : 'viewing');
       if (ball) {
         updateAnalysis(current => ({...current, ball}));
         pauseAtFrame(player, ball.departure.frameIndex);

@@ -1,5 +1,7 @@
 import {useMemo, useState} from 'react';
 
+import {useAppSelector} from 'data/hooks';
+import {selectVideo} from 'data/videos/videoSelectors';
 import type {
   AnalysisLayer,
   AnalysisLayers,
@@ -7,6 +9,7 @@ import type {
 import {correctKeyPosition} from 'features/analysis/keyPositions';
 import type {KeyPositionName} from 'features/analysis/videoAnalysis';
 import {fitTrajectory} from 'features/ball-trajectory/fitTrajectory';
+import {getReferenceId} from 'features/media/mediaCache';
 import type {VideoFile} from 'features/media/videoFile';
 import {pauseAtFrame} from 'features/playback/framePosition';
 import type {Player} from 'features/playback/types';
@@ -39,6 +42,9 @@ export function useSwingAnalysis({
   const {analysis, status, updateAnalysis, retryDetection} = useStoredAnalysis(
     reference,
     video.frameTable,
+  );
+  const isRetimed = useAppSelector(
+    state => selectVideo(state, getReferenceId(reference))?.isRetimed === true,
   );
   const {runTask, sheetProps} = useAnalysisTask(video);
   const [mode, setMode] = useState<AnalysisMode>('viewing');
@@ -89,6 +95,7 @@ export function useSwingAnalysis({
     document: analysis,
     keyPositions,
     status,
+    isRetimed,
     canEdit,
     mode,
     layers,
