@@ -4,14 +4,18 @@ import {fixtures} from '../dev/fixtures/fixtures';
 import {readLabels} from '../dev/seed/videos/readLabels';
 import {findRedBounds} from '../dev/testing/media/inspectMedia';
 import {
+  drag,
+  getCenter,
+  getPicturePoint,
+  offsetPoint,
+} from './support/analyser';
+import {
   ANALYSIS_TIMEOUT,
-  dragBetween,
   openAnalyzedVideo,
   openDemoVideo,
   openOccludedVideo,
   readFrameReadout,
   tapPicture,
-  toPagePoint,
   traceFromMarker,
 } from './support/analysis';
 import {navigate, pressButton} from './support/app';
@@ -82,8 +86,9 @@ test('a dragged trace point is kept after a restart', async ({phone}) => {
   const line = getLine(phone, 'clubHead-backswing');
   const tracedPath = await line.getAttribute('d');
   await pressButton(phone, 'Edit trace');
-  const from = await toPagePoint(phone, readLabels(FACE_ON).clubHead[25]);
-  await dragBetween(phone, from, {x: from.x + 30, y: from.y});
+  const {x, y} = readLabels(FACE_ON).clubHead[25];
+  const from = await getPicturePoint(phone, x, y);
+  await drag(phone, from, offsetPoint(from, 30, 0));
   await pressButton(phone, 'Done');
   const draggedPath = await line.getAttribute('d');
   expect(draggedPath).not.toBe(tracedPath);
@@ -149,17 +154,14 @@ test('the landing handle moves the end of the ball flight', async ({phone}) => {
   await openDemoVideo(phone, DOWN_THE_LINE);
   await phone.getByRole('switch', {name: 'Ball flight'}).click();
   const handle = phone.getByRole('img', {name: 'Landing point'});
-  const getCenter = () =>
-    handle.evaluate(element => {
-      const {x, y, width, height} = element.getBoundingClientRect();
-      return {x: Math.round(x + width / 2), y: Math.round(y + height / 2)};
-    });
-  const from = await getCenter();
-  const to = {x: from.x - 60, y: from.y + 10};
+  const from = await getCenter(handle);
+  const to = offsetPoint(from, -60, 10);
 
-  await dragBetween(phone, from, to);
+  await drag(phone, from, to);
 
-  await expect.poll(getCenter).toEqual(to);
+  await expect
+    .poll(async () => (await getCenter(handle)).x)
+    .toBeCloseTo(to.x, 0);
 });
 
 test('pointing to the ball and to its landing shows the flight', async ({

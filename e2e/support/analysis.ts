@@ -5,6 +5,7 @@ import {expect, test, type Page} from '@playwright/test';
 import type {Point} from 'features/geometry/types';
 
 import {getDemoVideoPaths} from '../../dev/seed/videos/catalog';
+import {getPicturePoint} from './analyser';
 import {importVideo} from './videos';
 
 export const ANALYSIS_TIMEOUT = {timeout: 90_000};
@@ -35,30 +36,10 @@ export function openOccludedVideo(page: Page): Promise<void> {
   return openAnalyzedVideo(page, outputPath);
 }
 
-/** From 0 to 1 in the picture to the page. */
-export async function toPagePoint(page: Page, {x, y}: Point): Promise<Point> {
-  const box = await page.locator('video:visible').first().boundingBox();
-  if (!box) {
-    throw new Error('page has no visible video');
-  }
-  return {x: box.x + x * box.width, y: box.y + y * box.height};
-}
-
 export async function tapPicture(page: Page, point: Point): Promise<void> {
   await page.getByRole('img', {name: 'Video picture'}).hover();
-  const {x, y} = await toPagePoint(page, point);
+  const {x, y} = await getPicturePoint(page, point.x, point.y);
   await page.mouse.click(x, y);
-}
-
-export async function dragBetween(
-  page: Page,
-  from: Point,
-  to: Point,
-): Promise<void> {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(to.x, to.y, {steps: 6});
-  await page.mouse.up();
 }
 
 /** The index under the transport controls. */

@@ -36,7 +36,7 @@ export function KeyPositionSheet({analysis, tempo, isVisible, onClose}: Props) {
         <Text variant="detail" tone="muted">
           {t('analysis.correction.hint')}
         </Text>
-        {tempo?.isRealTime && !analysis.isRetimed && (
+        {tempo?.isRealTime && !analysis.timing.isRetimed && (
           <Text variant="control">
             {t('analysis.correction.durations', {
               backswing: formatSeconds(tempo.backswingMs),

@@ -21,16 +21,19 @@ type AnalysisSlots = Pick<
   | 'bottomControls'
   | 'timelineHeader'
   | 'sliderMarks'
+  | 'isRetimed'
 >;
 
 /** The props that put an analysis and its controls into a `VideoWorkspace`. */
 export function createAnalysisSlots(analysis: SwingAnalysis): AnalysisSlots {
   const {mode, player, keyPositions, layers} = analysis;
+  const {isRetimed} = analysis.timing;
   if (analysis.status === 'unavailable') {
-    return {};
+    return {isRetimed};
   }
   const isViewing = mode === 'viewing';
   return {
+    isRetimed,
     renderOverlay: layout => (
       <AnalysisOverlay analysis={analysis} {...layout} />
     ),

@@ -1,7 +1,5 @@
 import {useMemo, useState} from 'react';
 
-import {useAppSelector} from 'data/hooks';
-import {selectVideo} from 'data/videos/videoSelectors';
 import type {
   AnalysisLayer,
   AnalysisLayers,
@@ -9,11 +7,11 @@ import type {
 import {correctKeyPosition} from 'features/analysis/keyPositions';
 import type {KeyPositionName} from 'features/analysis/videoAnalysis';
 import {fitTrajectory} from 'features/ball-trajectory/fitTrajectory';
-import {getReferenceId} from 'features/media/mediaCache';
 import type {VideoFile} from 'features/media/videoFile';
 import {pauseAtFrame} from 'features/playback/framePosition';
 import type {Player} from 'features/playback/types';
 import type {VideoReference} from 'features/video/videoReference';
+import {useVideoTiming} from 'hooks/useVideoTiming';
 
 import {createBallEditing} from './createBallEditing';
 import type {AnalysisMode} from './types';
@@ -43,9 +41,7 @@ export function useSwingAnalysis({
     reference,
     video.frameTable,
   );
-  const isRetimed = useAppSelector(
-    state => selectVideo(state, getReferenceId(reference))?.isRetimed === true,
-  );
+  const timing = useVideoTiming(reference, video, analysis.keyPositions);
   const {runTask, sheetProps} = useAnalysisTask(video);
   const [mode, setMode] = useState<AnalysisMode>('viewing');
   const [choices, setChoices] = useState({
@@ -95,7 +91,7 @@ export function useSwingAnalysis({
     document: analysis,
     keyPositions,
     status,
-    isRetimed,
+    timing,
     canEdit,
     mode,
     layers,
