@@ -10,6 +10,7 @@ import {selectQueue} from 'data/outbox/outboxSelectors';
 import {selectPendingReviewCount} from 'data/reviews/reviewSelectors';
 import {completeReview} from 'data/reviews/reviewThunks';
 import {saveShotSession} from 'data/shot-sessions/shotSessionThunks';
+import {pullChanges} from 'data/sync/pullChanges';
 import {backUpVideo} from 'data/videos/videoThunks';
 import {EMPTY_ANALYSIS} from 'features/analysis/videoAnalysis';
 import fs from 'node:fs';
@@ -23,6 +24,7 @@ import {
 } from '../testing/createTestPhone';
 import {
   createVideoBytes,
+  listShapeIds,
   recordVideo,
   submitVideo,
   takeScreenshot,
@@ -81,6 +83,21 @@ export function defineAppContract(getServer: GetServer): void {
 
   const fetchReview = (phone: TestPhone, id: string) =>
     phone.dispatch(reviewsApi.endpoints.getReview.initiate(id, FRESH)).unwrap();
+
+  it("restores a visitor's drawings on a second phone", async () => {
+    const first = await createTestPhone(getServer());
+    phones.push(first);
+    const videoId = await recordVideo(first);
+    first.dispatch(saveDrawing(videoId, drawLines(0, 'a')));
+    first.dispatch(saveDrawing(videoId, drawLines(1, 'b')));
+    const {email} = await first.signIn(createEmail(), LEARNER);
+    await waitForOutbox(first);
+
+    const second = await openPhone(LEARNER, email);
+    await second.dispatch(pullChanges());
+
+    expect(listShapeIds(second, videoId)).toEqual(['a', 'b']);
+  });
 
   it('restores each kind of record on a second phone', async () => {
     const first = await openPhone(LEARNER);

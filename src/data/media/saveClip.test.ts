@@ -13,7 +13,10 @@ import {importVideoFile} from './importVideoFile';
 import {resolveVideoFile} from './resolveVideoFile';
 import {saveClip} from './saveClip';
 
-const dial = createShape('dial', []);
+const dial = createShape('dial', [
+  [0.5, 0.5],
+  [0.5, 0.25],
+]);
 
 async function clipVideoWithDial(services: ContractServices) {
   const {store} = await createTestStore(services);
