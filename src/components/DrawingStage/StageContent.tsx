@@ -39,7 +39,7 @@ export function StageContent({
     stageSize,
     isZoomEnabled,
     isFreelyMovable,
-    subject: props.subject,
+    defaultFraming: props.defaultFraming,
     onZoomedChange: props.onZoomedChange,
   });
   const {liveZoom, settledZoom} = zoom;

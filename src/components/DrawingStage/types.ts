@@ -1,6 +1,6 @@
 import type {FrameDrawing} from 'features/drawing/types';
 import type {Size} from 'features/geometry/types';
-import type {Subject} from 'features/viewport/framing';
+import type {Framing} from 'features/viewport/framing';
 import type {DrawingEditor} from 'hooks/useDrawingEditor';
 import type {ReactNode} from 'react';
 
@@ -28,8 +28,8 @@ export type DrawingStageProps = {
   isZoomEnabled?: boolean;
   /** Lets the picture be moved off center and made smaller, to line it up with another one. */
   isFreelyMovable?: boolean;
-  /** The stage opens zoomed in on it. Its identity must be stable. */
-  subject?: Subject | null;
+  /** The zoom until the user changes it. Its identity must be stable. */
+  defaultFraming?: Framing;
   /** True from the start of a pinch until the whole picture is shown again. */
   onZoomedChange?: (isZoomed: boolean) => void;
   onTouchStart?: () => void;

@@ -2,10 +2,8 @@ import type {Size} from 'features/geometry/types';
 import {
   convertFramingToZoom,
   convertZoomToFraming,
-  frameSubject,
   WHOLE_PICTURE,
   type Framing,
-  type Subject,
 } from 'features/viewport/framing';
 import type {Projection} from 'features/viewport/projection';
 import {
@@ -22,7 +20,7 @@ export type FramingOptions = {
   fitted: Projection;
   stageSize: Size;
   isFreelyMovable: boolean;
-  subject?: Subject | null;
+  defaultFraming?: Framing;
 };
 
 /** The zoom between gestures. It is stored as a framing, so it survives a rotation or a mirror. */
@@ -30,7 +28,7 @@ export function useFraming({
   fitted,
   stageSize,
   isFreelyMovable,
-  subject,
+  defaultFraming = WHOLE_PICTURE,
 }: FramingOptions) {
   const [chosenFraming, setChosenFraming] = useState<Framing | null>(null);
   const constrain = isFreelyMovable ? constrainFreeZoom : constrainZoom;
@@ -47,14 +45,11 @@ export function useFraming({
         fitted,
         stageSize,
       );
-    const defaultFraming = subject
-      ? frameSubject(subject, fitted, stageSize)
-      : WHOLE_PICTURE;
     return {
       defaultZoom: toZoom(defaultFraming),
       settledZoom: toZoom(chosenFraming ?? defaultFraming),
     };
-  }, [chosenFraming, constrain, fitted, minScale, stageSize, subject]);
+  }, [chosenFraming, constrain, defaultFraming, fitted, minScale, stageSize]);
 
   function storeZoom(zoom: Zoom) {
     setChosenFraming(

@@ -31,14 +31,17 @@ export function useStageZoom({
   onZoomedChange,
   ...options
 }: Options) {
-  const {fitted, stageSize, isFreelyMovable, subject} = options;
+  const {fitted, stageSize, isFreelyMovable, defaultFraming} = options;
   const {defaultZoom, settledZoom, constrain, minScale, storeZoom} =
     useFraming(options);
   const liveZoom = useSharedValue(settledZoom);
   const [isPinching, setIsPinching] = useState(false);
 
   const applySettledZoom = useEffectEvent(() => liveZoom.set(settledZoom));
-  useLayoutEffect(() => applySettledZoom(), [fitted, isFreelyMovable, subject]);
+  useLayoutEffect(
+    () => applySettledZoom(),
+    [fitted, isFreelyMovable, defaultFraming],
+  );
 
   const isZoomed = isPinching || !isSameZoom(settledZoom, NO_ZOOM);
   useEffect(() => onZoomedChange?.(isZoomed), [isZoomed, onZoomedChange]);

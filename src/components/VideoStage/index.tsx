@@ -21,7 +21,7 @@ export type VideoStageProps = Pick<
   | 'backgroundDrawings'
   | 'renderOverlay'
   | 'isMirrored'
-  | 'subject'
+  | 'defaultFraming'
   | 'onTouchStart'
 > & {
   video: VideoFile;

@@ -2,7 +2,7 @@ import {IconButton} from 'components/IconButton';
 import {ScreenHeader} from 'components/ScreenHeader';
 import {selectDrawingSyncState} from 'data/annotations/annotationSelectors';
 import {useAppSelector} from 'data/hooks';
-import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
+import {useIsHeaderNarrow} from 'components/WorkspaceLayout/useIsHeaderNarrow';
 import {t} from 'i18n';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -28,7 +28,7 @@ export function AnalyserHeader({viewModel}: {viewModel: AnalyserViewModel}) {
   const frameRate = t('analyser.frameRate', {
     frameRate: Math.round(viewModel.frameRate),
   });
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsHeaderNarrow();
 
   function getSubtitle() {
     if (!syncState) {

@@ -1,6 +1,6 @@
 import {IconButton} from 'components/IconButton';
 import {ScreenHeader} from 'components/ScreenHeader';
-import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
+import {useIsHeaderNarrow} from 'components/WorkspaceLayout/useIsHeaderNarrow';
 import {t} from 'i18n';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Layers from 'lucide-react-native/icons/layers';
@@ -30,7 +30,7 @@ function getSubtitle(viewModel: CompareViewModel, isNarrow: boolean) {
 }
 
 export function CompareHeader({viewModel}: {viewModel: CompareViewModel}) {
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsHeaderNarrow();
   const isRowNext = viewModel.nextLayout === 'row';
   return (
     <ScreenHeader

@@ -54,7 +54,7 @@ export function CompareStage({viewModel, onReplace}: Props) {
                     {...overlayLayout}
                   />
                 )}
-                subject={pane.subject}
+                defaultFraming={viewModel.framings?.[pane.name]}
                 isMirrored={pane.isMirrored}
                 ghostOpacity={isGhost ? viewModel.ghostOpacity : undefined}
                 onTouchStart={() => viewModel.activatePane(pane.name)}

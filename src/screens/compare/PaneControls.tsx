@@ -22,6 +22,7 @@ export function PaneControls({pane, viewModel, onReplace}: Props) {
   const isStacked = viewModel.layout === 'column' && !isGhostShown;
   const isTopOrLeft = (pane.name === 'first') !== isSwapped;
   const reachesRightEdge = isStacked || !isTopOrLeft;
+  const isTitleBesideRail = isStacked ? isTopOrLeft : !isTopOrLeft;
 
   return (
     <View
@@ -33,7 +34,8 @@ export function PaneControls({pane, viewModel, onReplace}: Props) {
       <View
         style={[
           styles.controlRow,
-          isDrawing && reachesRightEdge && styles.besideRail,
+          !isStacked && !isTopOrLeft && styles.endAligned,
+          isDrawing && isTitleBesideRail && styles.besideRail,
         ]}>
         <Chip
           variant="scrim"

@@ -1,3 +1,4 @@
+import {PANE_GAP} from 'features/compare/paneLayout';
 import {StyleSheet} from 'react-native';
 import {colors, minTouchSize, radius, spacing} from 'theme';
 
@@ -9,7 +10,7 @@ const fill = StyleSheet.absoluteFill;
 
 export const styles = StyleSheet.create({
   stage: {flex: 1},
-  layer: {...fill, zIndex: 0, gap: 2, pointerEvents: 'box-none'},
+  layer: {...fill, zIndex: 0, gap: PANE_GAP, pointerEvents: 'box-none'},
   besideRail: {paddingRight: minTouchSize + spacing.sm},
   pane: {flex: 1},
   overlaidPane: fill,
@@ -21,8 +22,13 @@ export const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   upperPaneControls: {paddingBottom: SEAM_INSET},
-  lowerPaneControls: {paddingTop: SEAM_INSET},
-  controlRow: {flexDirection: 'row', pointerEvents: 'box-none'},
+  // A title at the top would cover the lower golfer's hands.
+  lowerPaneControls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+  },
+  controlRow: {flexShrink: 1, flexDirection: 'row', pointerEvents: 'box-none'},
   endAligned: {justifyContent: 'flex-end'},
   frameCounter: {
     flexShrink: 1,

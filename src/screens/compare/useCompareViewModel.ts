@@ -1,9 +1,14 @@
-import {choosePaneLayout, type PaneLayout} from 'features/compare/paneLayout';
+import {
+  choosePaneLayout,
+  getPaneSize,
+  type PaneLayout,
+} from 'features/compare/paneLayout';
 import {useDrawingTools} from 'hooks/useDrawingTools';
 import {useLayoutSize} from 'hooks/useLayoutSize';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {CompareSources, PaneName} from './types';
 import {usePane} from './usePane';
+import {usePaneFramings} from './usePaneFramings';
 import {usePaneSync} from './usePaneSync';
 
 export type CompareViewModel = ReturnType<typeof useCompareViewModel>;
@@ -28,6 +33,12 @@ export function useCompareViewModel(sources: CompareSources) {
     : 'column';
   const layout = chosenLayout ?? bestLayout;
   const nextLayout: PaneLayout = layout === 'row' ? 'column' : 'row';
+  const paneSize = useMemo(
+    () =>
+      stageSize && (isGhostShown ? stageSize : getPaneSize(stageSize, layout)),
+    [stageSize, isGhostShown, layout],
+  );
+  const framings = usePaneFramings(first, second, paneSize);
 
   function activatePane(name: PaneName) {
     if (name !== activePaneName) {
@@ -42,6 +53,7 @@ export function useCompareViewModel(sources: CompareSources) {
   return {
     ...sync,
     panes,
+    framings,
     /** The pane that was touched last. The tool rail edits its drawings. */
     activePane,
     /** The pane that the slider, the ruler and the transport move. */

@@ -7,7 +7,6 @@ import {usePlayer} from 'hooks/usePlayer';
 import {useStoredDrawingEditor} from 'hooks/useStoredDrawingEditor';
 import {useVideoTiming} from 'hooks/useVideoTiming';
 import {useMemo, useState} from 'react';
-import {useServices} from 'services/ServicesContext';
 import type {PaneName, PaneSource} from './types';
 
 export type Pane = ReturnType<typeof usePane>;
@@ -18,7 +17,6 @@ export function usePane(
   tools: DrawingTools,
 ) {
   const {reference, video, title} = source;
-  const {canTransformVideoSurface} = useServices();
   const player = usePlayer(video.frameTable);
   const editor = useStoredDrawingEditor(
     getReferenceId(reference),
@@ -39,6 +37,11 @@ export function usePane(
     () => review && [...review.learnerAnnotations, ...review.coachAnnotations],
     [review],
   );
+  const {golfer, ball} = analysis.document;
+  const content = useMemo(
+    () => ({pictureSize: video.size, golfer, ball}),
+    [video.size, golfer, ball],
+  );
   const [isMirrored, setIsMirrored] = useState(false);
 
   return {
@@ -51,8 +54,7 @@ export function usePane(
     reviewDrawings,
     analysis,
     timing,
-    // Where a zoomed pane has to show stills, opening it zoomed would make playback jerky.
-    subject: canTransformVideoSurface ? analysis.document.golfer : null,
+    content,
     keyPositions: analysis.keyPositions,
     isMirrored,
     toggleMirror: () => setIsMirrored(!isMirrored),

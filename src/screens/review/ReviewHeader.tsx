@@ -2,6 +2,7 @@ import {ActionSheet, type SheetAction} from 'components/ActionSheet';
 import {IconButton} from 'components/IconButton';
 import {describeReviewStatus} from 'components/ReviewCard/describeReviewStatus';
 import {ScreenHeader} from 'components/ScreenHeader';
+import {useIsHeaderNarrow} from 'components/WorkspaceLayout/useIsHeaderNarrow';
 import type {Review} from 'data/api/reviewsApi';
 import {t} from 'i18n';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -20,10 +21,14 @@ export function ReviewHeader({review, role, menuActions, onShare}: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const status = describeReviewStatus(review, role === 'coach');
   const otherParty = role === 'coach' ? review.learner : review.coach;
+  const isNarrow = useIsHeaderNarrow();
+  const statusText = isNarrow
+    ? status.label
+    : `${status.label} · ${otherParty.nickname}`;
   const subtitle =
     review.state === 'reviewed' && role !== 'coach'
       ? t('reviews.status.reviewedBy', {name: review.coach.nickname})
-      : `${status.label} · ${otherParty.nickname}`;
+      : statusText;
   return (
     <>
       <ScreenHeader
