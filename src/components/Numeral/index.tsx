@@ -1,4 +1,5 @@
 import {Text} from 'components/Text';
+import {t} from 'i18n';
 import type {Reading} from 'i18n/formatShots';
 
 const unitVariants = {
@@ -11,8 +12,13 @@ type Props = {reading: Reading; variant: keyof typeof unitVariants};
 
 /** A large number with its unit in small type. */
 export function Numeral({reading, variant}: Props) {
+  const isMissing = reading.numeral === t('shots.missingValue');
   return (
-    <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      tone={isMissing ? 'muted' : 'default'}
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit>
       {reading.numeral}
       {reading.unit ? (
         <Text variant={unitVariants[variant]} tone="muted">

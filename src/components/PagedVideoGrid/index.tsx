@@ -28,7 +28,7 @@ export function PagedVideoGrid<Item extends {id: string}>({
       )}
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
       contentContainerStyle={styles.content}
-      skeleton={<VideoGridSkeleton />}
+      skeleton={<VideoGridSkeleton isInline />}
       {...listProps}
     />
   );

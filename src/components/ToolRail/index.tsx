@@ -8,7 +8,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useServices} from 'services/ServicesContext';
 import {minTouchSize} from 'theme';
 import {ColorButton} from './ColorButton';
@@ -21,7 +21,7 @@ const MIN_FULL_HEIGHT = minTouchSize * 10 + 12;
 
 type Flyout = 'tools' | 'colors';
 
-/** Floats at the right of its parent. In a short parent, the five tools share one button. */
+/** Floats at the right of its parent. In a short parent, the five tools share one button, and it scrolls if needed. */
 export function ToolRail({editor}: {editor: DrawingEditor}) {
   const {haptics} = useServices();
   const [areaSize, onLayout] = useLayoutSize();
@@ -51,9 +51,12 @@ export function ToolRail({editor}: {editor: DrawingEditor}) {
 
   return (
     <View onLayout={onLayout} style={styles.area}>
-      <View
+      <ScrollView
         role="toolbar"
         aria-label={t('analyser.tools.label')}
+        bounces={false}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.railContent}
         style={styles.rail}>
         {isCompact ? (
           <IconButton
@@ -85,7 +88,7 @@ export function ToolRail({editor}: {editor: DrawingEditor}) {
             onPress={() => selectTool(null)}
           />
         )}
-      </View>
+      </ScrollView>
       {flyout === 'tools' && isCompact && (
         <View style={styles.flyout}>{toolButtons}</View>
       )}

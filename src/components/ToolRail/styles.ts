@@ -1,11 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {colors, minTouchSize, radius, spacing} from 'theme';
 
-const bar = {
-  padding: 2,
-  borderRadius: radius.xl,
-  backgroundColor: colors.scrim,
-};
+const BAR_PADDING = 2;
+
+const bar = {borderRadius: radius.xl, backgroundColor: colors.scrim};
 
 export const styles = StyleSheet.create({
   area: {
@@ -19,8 +17,9 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  rail: bar,
-  flyout: {...bar, flexDirection: 'row'},
+  rail: {...bar, flexGrow: 0, flexShrink: 0, maxHeight: '100%'},
+  railContent: {padding: BAR_PADDING},
+  flyout: {...bar, padding: BAR_PADDING, flexDirection: 'row'},
   swatchButton: {
     width: minTouchSize,
     height: minTouchSize,

@@ -8,12 +8,17 @@ import {styles} from './styles';
 
 const CARD_COUNT = 6;
 
-export function VideoGridSkeleton() {
+type Props = {
+  /** Set inside a grid, which already has the screen margin. */
+  isInline?: boolean;
+};
+
+export function VideoGridSkeleton({isInline = false}: Props) {
   return (
     <View
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.content, styles.skeleton]}>
+      style={[!isInline && styles.content, styles.skeleton]}>
       {Array.from({length: CARD_COUNT}, (_, index) => (
         <View key={index} style={[styles.cell, styles.skeletonCell]}>
           <Skeleton aspectRatio={CARD_ASPECT_RATIO} corner="lg" />

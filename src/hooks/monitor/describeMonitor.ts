@@ -61,7 +61,7 @@ export function describeProblem(problem: MonitorProblem): Notice {
 
 export function describeStatus(status: MonitorStatus): {
   label: string;
-  tone: Tone;
+  tone: Extract<Tone, 'success' | 'warning' | 'info' | 'muted'>;
 } {
   switch (status.phase) {
     case 'connected':

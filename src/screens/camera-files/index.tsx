@@ -21,11 +21,18 @@ export function CameraFilesScreen() {
   const {status, files, imports, advanceImport, openConnectedCamera} =
     useCameraFilesViewModel();
 
-  function renderPlaceholder() {
-    if (status.state === 'disconnected' || status.state === 'error') {
-      return (
+  const subtitle = files.value
+    ? t('capture.camera.files.count', {count: files.value.length})
+    : describeCameraStatus(status);
+
+  const header = (
+    <ScreenHeader title={t('capture.camera.files.title')} subtitle={subtitle} />
+  );
+
+  if (status.state === 'disconnected' || status.state === 'error') {
+    return (
+      <Screen header={header}>
         <EmptyState
-          isInline
           icon={WifiOff}
           title={describeCameraStatus(status)}
           message={t('capture.camera.files.reconnect')}
@@ -34,8 +41,11 @@ export function CameraFilesScreen() {
             onPress: openConnectedCamera,
           }}
         />
-      );
-    }
+      </Screen>
+    );
+  }
+
+  function renderPlaceholder() {
     if (files.error) {
       return (
         <ErrorState
@@ -64,18 +74,8 @@ export function CameraFilesScreen() {
     );
   }
 
-  const subtitle = files.value
-    ? t('capture.camera.files.count', {count: files.value.length})
-    : describeCameraStatus(status);
-
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('capture.camera.files.title')}
-          subtitle={subtitle}
-        />
-      }>
+    <Screen header={header}>
       <FlashList
         data={files.value ?? []}
         extraData={imports}

@@ -27,6 +27,8 @@ export function CaptureScreen() {
   const hasCameraPicture = mode !== 'phone' && camera.status.state === 'live';
   const hasControls = hasPhonePicture || hasCameraPicture || isBusy || isAutoOn;
   const isOverPicture = mode === 'phone' && hasPhonePicture;
+  const isSplit = mode === 'both';
+  const paneStyle = [styles.pane, isSplit && styles.splitPane];
   const safeArea = {
     top: insets.top,
     right: insets.right,
@@ -40,18 +42,19 @@ export function CaptureScreen() {
         style={[
           styles.panes,
           isLandscape && styles.row,
+          isSplit && styles.splitPanes,
           !isOverPicture && [
             safeArea,
             getPaneMargins(isLandscape, hasControls),
           ],
         ]}>
         {mode !== 'camera' && (
-          <View style={styles.pane}>
+          <View style={paneStyle}>
             <PhonePane viewModel={viewModel} />
           </View>
         )}
         {mode !== 'phone' && (
-          <View style={styles.pane}>
+          <View style={paneStyle}>
             <CameraPane viewModel={viewModel} />
           </View>
         )}

@@ -38,8 +38,16 @@ export function getPaneMargins(
 export const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.background},
   row: {flexDirection: 'row'},
-  panes: {...fill, gap: 2},
+  panes: fill,
+  splitPanes: {gap: spacing.sm, padding: spacing.sm, paddingTop: spacing.xs},
   pane: {flex: 1},
+  splitPane: {
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
   topShade: {...shade, top: 0, height: '18%'},
   bottomShade: {...shade, bottom: 0, height: '24%'},
   overlay: {...fill, pointerEvents: 'box-none'},

@@ -11,6 +11,8 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Radar from 'lucide-react-native/icons/radar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
+import {ScrollView, View} from 'react-native';
+import {styles} from './styles';
 import {useMonitorSearchViewModel} from './useMonitorSearchViewModel';
 
 export function MonitorSearch() {
@@ -33,23 +35,16 @@ export function MonitorSearch() {
   );
 
   if (problem === 'permissionDenied') {
-    return <PermissionNotice name="bluetooth" isInline />;
+    return <PermissionNotice name="bluetooth" />;
   }
   if (problem) {
-    return (
-      <EmptyState
-        isInline
-        {...describeProblem(problem)}
-        action={searchAction}
-      />
-    );
+    return <EmptyState {...describeProblem(problem)} action={searchAction} />;
   }
   if (devices.length === 0) {
     return isSearching ? (
       <>
-        {progressBar}
+        <View style={styles.progress}>{progressBar}</View>
         <EmptyState
-          isInline
           icon={BluetoothSearching}
           title={t('shots.pairing.searching')}
           message={instructions}
@@ -57,7 +52,6 @@ export function MonitorSearch() {
       </>
     ) : (
       <EmptyState
-        isInline
         icon={SearchX}
         title={t('shots.pairing.nothingFoundTitle')}
         message={instructions}
@@ -66,7 +60,7 @@ export function MonitorSearch() {
     );
   }
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       {isSearching && progressBar}
       <Section title={t('shots.pairing.nearby')}>
         {devices.map(device => (
@@ -97,6 +91,6 @@ export function MonitorSearch() {
       {!isSearching && pairingDeviceId === null && (
         <Button variant="secondary" {...searchAction} />
       )}
-    </>
+    </ScrollView>
   );
 }

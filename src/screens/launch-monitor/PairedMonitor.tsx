@@ -1,42 +1,24 @@
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {ListRow} from 'components/ListRow';
 import {NoticeCard} from 'components/NoticeCard';
-import {Section} from 'components/Section';
 import {useAppDispatch} from 'data/hooks';
 import {forgetMonitor} from 'data/monitor/connectionThunks';
-import {describeStatus} from 'hooks/monitor/describeMonitor';
 import {useMonitorConnection} from 'hooks/monitor/useMonitorConnection';
 import {t} from 'i18n';
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import {useState} from 'react';
+import {ScrollView} from 'react-native';
 import type {MonitorDevice} from 'services/monitor-link/MonitorLink';
+import {MonitorStatusCard} from './MonitorStatusCard';
+import {styles} from './styles';
 
 export function PairedMonitor({device}: {device: MonitorDevice}) {
   const dispatch = useAppDispatch();
   const {status, notice, isDisconnected, reconnect} = useMonitorConnection();
   const [isConfirming, setIsConfirming] = useState(false);
-  const percent = status.phase === 'connected' ? status.batteryPercent : null;
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       {notice && <NoticeCard {...notice} />}
-      <Section title={device.name}>
-        <ListRow
-          icon={Bluetooth}
-          title={t('shots.pairing.status')}
-          value={describeStatus(status).label}
-        />
-        <ListRow
-          icon={BatteryMedium}
-          title={t('shots.pairing.battery')}
-          value={
-            percent === null
-              ? t('shots.missingValue')
-              : t('shots.pairing.batteryPercent', {percent})
-          }
-        />
-      </Section>
+      <MonitorStatusCard name={device.name} status={status} />
       {isDisconnected && !notice && (
         <Button label={t('shots.pairing.reconnect')} onPress={reconnect} />
       )}
@@ -53,6 +35,6 @@ export function PairedMonitor({device}: {device: MonitorDevice}) {
         onConfirm={() => dispatch(forgetMonitor())}
         onClose={() => setIsConfirming(false)}
       />
-    </>
+    </ScrollView>
   );
 }

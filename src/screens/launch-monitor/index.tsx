@@ -9,9 +9,7 @@ import {PairedMonitor} from './PairedMonitor';
 export function LaunchMonitorScreen() {
   const device = useAppSelector(selectPairedDevice);
   return (
-    <Screen
-      isScrollable
-      header={<ScreenHeader title={t('shots.pairing.title')} />}>
+    <Screen header={<ScreenHeader title={t('shots.pairing.title')} />}>
       {device ? <PairedMonitor device={device} /> : <MonitorSearch />}
     </Screen>
   );

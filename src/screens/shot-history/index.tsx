@@ -26,17 +26,15 @@ const VIEWS: HistoryView[] = ['sessions', 'clubs'];
 export function ShotHistoryScreen() {
   const viewModel = useShotHistoryViewModel();
   const {allSessions, sessions, view, isVisitor} = viewModel;
-  const hasSessions = allSessions.length > 0;
   const signInAction = {
     label: t('common.signIn'),
     onPress: viewModel.openSignIn,
   };
 
-  function renderWithoutRows(): ReactElement {
-    if (!hasSessions) {
-      return (
+  if (allSessions.length === 0) {
+    return (
+      <Screen header={<ScreenHeader title={t('shots.history.title')} />}>
         <EmptyState
-          isInline
           icon={History}
           title={t('shots.history.emptyTitle')}
           message={t('shots.history.emptyMessage')}
@@ -46,8 +44,11 @@ export function ShotHistoryScreen() {
           }}
           secondaryAction={isVisitor ? signInAction : undefined}
         />
-      );
-    }
+      </Screen>
+    );
+  }
+
+  function renderWithoutRows(): ReactElement {
     if (sessions.length === 0) {
       return (
         <EmptyState
@@ -88,29 +89,24 @@ export function ShotHistoryScreen() {
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={t('shots.history.title')}
-          actions={hasSessions && exportButton}
-        />
+        <ScreenHeader title={t('shots.history.title')} actions={exportButton} />
       }>
-      {hasSessions && (
-        <View style={styles.controls}>
-          <SegmentedControl
-            label={t('shots.history.view')}
-            options={VIEWS.map(value => ({
-              value,
-              label: t(`shots.history.${value}`),
-            }))}
-            value={view}
-            onChange={viewModel.setView}
-          />
-          <HistoryFilters
-            sessions={allSessions}
-            filter={viewModel.filter}
-            onChange={viewModel.setFilter}
-          />
-        </View>
-      )}
+      <View style={styles.controls}>
+        <SegmentedControl
+          label={t('shots.history.view')}
+          options={VIEWS.map(value => ({
+            value,
+            label: t(`shots.history.${value}`),
+          }))}
+          value={view}
+          onChange={viewModel.setView}
+        />
+        <HistoryFilters
+          sessions={allSessions}
+          filter={viewModel.filter}
+          onChange={viewModel.setFilter}
+        />
+      </View>
       <FlashList
         data={view === 'sessions' ? sessions : []}
         keyExtractor={session => session.id}

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     ...centered,
   },
   notice: {flexGrow: 1, gap: spacing.sm, padding: spacing.md, ...centered},
-  compactNotice: {flex: 1, backgroundColor: colors.panel},
+  compactNotice: {flex: 1},
   noticeActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
