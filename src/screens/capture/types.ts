@@ -1,8 +1,4 @@
 import type {Video} from 'data/videos/videosSlice';
-import type {BallReport} from 'features/auto-capture/ballReport';
-import type {BallRegion} from 'features/ball-detection/types';
-import type {Point} from 'features/geometry/types';
-import type {AutoCapturePhase} from 'services/recording/startAutoCapture';
 
 export type CaptureMode = 'phone' | 'camera' | 'both';
 
