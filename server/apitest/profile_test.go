@@ -50,7 +50,7 @@ func TestInvalidProfileFieldsAreRefused(t *testing.T) {
 	learner := startServer(t).SignUpLearner()
 
 	for _, update := range []object{
-		{"nickname": "   "}, {"nickname": "a\x00b"}, {"yearsPlaying": 81}, {"yearsPlaying": -1},
+		{"nickname": "   "}, {"nickname": "\u200b\u2060\u3164"}, {"nickname": "a\x00b"}, {"yearsPlaying": 81}, {"yearsPlaying": -1},
 		{"yearsPlaying": "3"}, {"gender": "x"}, {"bio": strings.Repeat("a", 301)},
 	} {
 		learner.SendJSON("PATCH", "/me", update).RequireProblem(400, "invalid_request")

@@ -110,6 +110,25 @@ func TestVideoOnS3IsUploadedInChunksServedAndDeleted(t *testing.T) {
 	}))
 }
 
+func TestAnotherUserCannotContinueAnUploadInProgress(t *testing.T) {
+	server := startServer(t)
+	owner := server.SignUpLearner()
+	uploadID := owner.CreateUpload(10)
+	owner.AppendChunk(uploadID, 0, []byte("a")).RequireStatus(204)
+
+	server.SignUpLearner().AppendChunk(uploadID, 1, []byte("b")).RequireProblem(404, "upload_not_found")
+}
+
+func TestDiscardedUploadCannotBeResumed(t *testing.T) {
+	learner := startServer(t).SignUpLearner()
+	uploadID := learner.CreateUpload(10)
+	learner.AppendChunk(uploadID, 0, []byte("a")).RequireStatus(204)
+
+	learner.Delete("/uploads/" + uploadID).RequireStatus(204)
+
+	learner.AppendChunk(uploadID, 1, []byte("b")).RequireProblem(404, "upload_not_found")
+}
+
 func TestChunkAtTheWrongOffsetIsAConflict(t *testing.T) {
 	learner := startServer(t).SignUpLearner()
 

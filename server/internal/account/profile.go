@@ -4,6 +4,7 @@ package account
 import (
 	"context"
 	"strings"
+	"unicode"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -93,13 +94,17 @@ func applyUpdate(caller *user.User, update api.ProfileUpdate) error {
 		optional.Assign(&caller.IsPublicProfile, update.IsPublicProfile)
 	}
 	caller.Nickname = strings.TrimSpace(caller.Nickname)
-	if caller.Role != nil && caller.Nickname == "" {
-		return problem.New(api.ProblemCodeInvalidRequest, "nickname must not be blank")
+	if caller.Role != nil && !strings.ContainsFunc(caller.Nickname, isVisible) {
+		return problem.New(api.ProblemCodeInvalidRequest, "nickname has no visible character")
 	}
 	if caller.IsPublicProfile && caller.IsPublishingBlocked {
 		return problem.New(api.ProblemCodePublishingBlocked, "an operator has unpublished coach %s", caller.ID)
 	}
 	return nil
+}
+
+func isVisible(character rune) bool {
+	return !unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf, unicode.Variation_Selector, unicode.Other_Default_Ignorable_Code_Point)
 }
 
 func assignRole(caller *user.User, role api.Role) error {

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 	tusd "github.com/tus/tusd/v2/pkg/handler"
 	expslog "golang.org/x/exp/slog"
 	"gorm.io/gorm"
@@ -23,6 +24,7 @@ import (
 
 const (
 	maxUnattachedUploads = 1000
+	ownerCacheSize       = 4096
 	acquireLockTimeout   = 10 * time.Second
 )
 
@@ -31,6 +33,8 @@ const (
 type Uploads struct {
 	files   *Files
 	handler *tusd.UnroutedHandler
+	// Saves a query for each chunk. An owner never changes, and storage itself reports a purged upload.
+	ownerIDsByUploadID *lru.Cache[string, uuid.UUID]
 }
 
 // NewUploads returns Uploads whose URLs are below settings.PublicURL.
@@ -50,7 +54,8 @@ func NewUploads(files *Files, locker tusd.Locker, settings config.Server) (*Uplo
 	if err != nil {
 		return nil, fmt.Errorf("configure tusd: %w", err)
 	}
-	return &Uploads{files: files, handler: handler}, nil
+	ownerCache, err := lru.New[string, uuid.UUID](ownerCacheSize)
+	return &Uploads{files: files, handler: handler, ownerIDsByUploadID: ownerCache}, err
 }
 
 // ServeCreation handles POST /uploads.
@@ -66,8 +71,11 @@ func (u *Uploads) ServeCreation(writer http.ResponseWriter, request *http.Reques
 
 // ServeTransfer handles HEAD and PATCH of an upload.
 func (u *Uploads) ServeTransfer(writer http.ResponseWriter, request *http.Request, ownerID uuid.UUID, uploadID string) error {
-	if _, err := u.findOwnUpload(request.Context(), ownerID, uploadID); err != nil {
-		return err
+	if knownOwnerID, isKnown := u.ownerIDsByUploadID.Get(uploadID); !isKnown || knownOwnerID != ownerID {
+		if _, err := u.findOwnUpload(request.Context(), ownerID, uploadID); err != nil {
+			return err
+		}
+		u.ownerIDsByUploadID.Add(uploadID, ownerID)
 	}
 	// tusd reads the upload ID from the whole path.
 	request = request.Clone(request.Context())

@@ -44,6 +44,13 @@ func OpenDatabase(tb testing.TB, databaseURL string) *sql.DB {
 	return pool
 }
 
+// ForceCheckpoint flushes PostgreSQL's dirty pages, so that a bulk load does not slow the measurement after it.
+func ForceCheckpoint(tb testing.TB) {
+	tb.Helper()
+	_, err := OpenDatabase(tb, readServerConfig(tb).URL()).Exec("CHECKPOINT")
+	require.NoError(tb, err)
+}
+
 // readServerConfig takes the host and the credentials from DATABASE_URL, and never opens the database that it names.
 func readServerConfig(tb testing.TB) pgtestdb.Config {
 	tb.Helper()

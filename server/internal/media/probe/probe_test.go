@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"errors"
 	"io"
+	"runtime/metrics"
 	"slices"
 	"testing"
 
@@ -110,6 +111,28 @@ func TestStorageFailureIsNotBlamedOnTheFile(t *testing.T) {
 
 		assert.ErrorIs(t, err, errStorage)
 	}
+}
+
+func TestCorruptCountOrSizeDoesNotCauseALargeAllocation(t *testing.T) {
+	const limitBytes = 8 << 20
+	for _, name := range []string{"edit-list.mp4", "fragmented.mp4", "variable-frame-rate.mp4"} {
+		original := testmedia.ReadFile(t, name)
+		for offset := range len(original) - 4 {
+			content := slices.Clone(original)
+			copy(content[offset:], []byte{0x7f, 0xff, 0xff, 0xff})
+			bytesBefore := getAllocatedBytes()
+
+			_, _ = probeBytes(ReadVideo, content)
+
+			require.Less(t, getAllocatedBytes()-bytesBefore, uint64(limitBytes), "%s corrupted at %d", name, offset)
+		}
+	}
+}
+
+func getAllocatedBytes() uint64 {
+	samples := []metrics.Sample{{Name: "/gc/heap/allocs:bytes"}}
+	metrics.Read(samples)
+	return samples[0].Value.Uint64()
 }
 
 func FuzzReadVideo(f *testing.F) {
