@@ -60,6 +60,7 @@ export function createStore(services: Services): CreatedStore {
     responseCache: createResponseCache(services.keyValueStorage),
     flushStorage: persistence.flushStorage,
     runSyncExclusive: createMutex(),
+    runRestoreExclusive: createMutex(),
   };
 
   const listeners = createListenerMiddleware<

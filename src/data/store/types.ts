@@ -23,6 +23,8 @@ export type ThunkExtra = {
    * its response, so that an older copy never replaces a newer one.
    */
   runSyncExclusive: RunExclusive;
+  /** Makes a new restore wait for the last downloads of an aborted one. */
+  runRestoreExclusive: RunExclusive;
 };
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -5,52 +5,84 @@ import {
   selectSavedImages,
 } from 'data/saved-images/savedImagesSlice';
 import {selectUserId} from 'data/session/sessionSelectors';
-import type {AppThunk, RootState} from 'data/store/types';
+import type {AppThunk} from 'data/store/types';
 import {selectVideos} from 'data/videos/videoSelectors';
 import {videosStored} from 'data/videos/videosSlice';
 
-function restoreThumbnail(userId: string, id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {apiClient, services: {fileStore}}) => {
-    const request = createRequest('get', '/me/videos/{id}', {id});
-    const {data} = await apiClient.send(userId, request);
-    const thumbnailPath = `thumbnails/${id}.jpg`;
-    await fileStore.download(data.thumbUrl, thumbnailPath);
-    const video = getState().videos[id];
-    if (video) {
-      dispatch(videosStored([{...video, thumbnailPath}]));
-    } else {
-      await fileStore.remove(thumbnailPath);
-    }
-  };
-}
+/** Files that download together and cause one state change, and so one render of their list. */
+const BATCH_SIZE = 12;
 
-function restoreImage(userId: string, id: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {apiClient, services: {fileStore}}) => {
-    const request = createRequest('get', '/saved-images/{id}', {id});
-    const {data} = await apiClient.send(userId, request);
-    const localPath = `images/${id}.jpg`;
-    await fileStore.download(data.imageUrl, localPath);
-    const image = getState().savedImages[id];
-    if (image) {
-      dispatch(savedImagesStored([{...image, localPath}]));
-    } else {
-      await fileStore.remove(localPath);
-    }
-  };
-}
+type MissingFile = {kind: 'thumbnail' | 'image'; id: string; path: string};
 
-function listDownloads(
-  state: RootState,
+function downloadFile(
   userId: string,
-): AppThunk<Promise<void>>[] {
-  return [
-    ...selectVideos(state)
-      .filter(video => video.thumbnailPath === null)
-      .map(video => restoreThumbnail(userId, video.id)),
-    ...selectSavedImages(state)
-      .filter(image => image.localPath === null)
-      .map(image => restoreImage(userId, image.id)),
-  ];
+  {kind, id, path}: MissingFile,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, {apiClient, services: {fileStore}}) => {
+    const url =
+      kind === 'thumbnail'
+        ? (
+            await apiClient.send(
+              userId,
+              createRequest('get', '/me/videos/{id}', {id}),
+            )
+          ).data.thumbUrl
+        : (
+            await apiClient.send(
+              userId,
+              createRequest('get', '/saved-images/{id}', {id}),
+            )
+          ).data.imageUrl;
+    await fileStore.download(url, path);
+  };
+}
+
+/** Stores each path on its record, and removes the files of records that were deleted meanwhile. */
+function attachFiles(files: MissingFile[]): AppThunk<Promise<unknown>> {
+  return (dispatch, getState, {services: {fileStore}}) => {
+    const {videos, savedImages} = getState();
+    const thumbnails = files.filter(
+      ({kind, id}) => kind === 'thumbnail' && videos[id],
+    );
+    const images = files.filter(
+      ({kind, id}) => kind === 'image' && savedImages[id],
+    );
+    dispatch(
+      videosStored(
+        thumbnails.map(({id, path}) => ({...videos[id], thumbnailPath: path})),
+      ),
+    );
+    dispatch(
+      savedImagesStored(
+        images.map(({id, path}) => ({...savedImages[id], localPath: path})),
+      ),
+    );
+
+    const orphans = files.filter(
+      file => !thumbnails.includes(file) && !images.includes(file),
+    );
+    return Promise.all(orphans.map(({path}) => fileStore.remove(path)));
+  };
+}
+
+/** Resolves to the errors of the files that could not be downloaded. */
+function restoreBatch(
+  userId: string,
+  files: MissingFile[],
+): AppThunk<Promise<unknown[]>> {
+  return async dispatch => {
+    const results = await Promise.allSettled(
+      files.map(file => dispatch(downloadFile(userId, file))),
+    );
+    await dispatch(
+      attachFiles(
+        files.filter((_, index) => results[index].status === 'fulfilled'),
+      ),
+    );
+    return results.flatMap(result =>
+      result.status === 'rejected' ? [result.reason] : [],
+    );
+  };
 }
 
 /**
@@ -60,14 +92,35 @@ function listDownloads(
 export function restoreFiles(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
+    if (!userId) {
+      return;
+    }
+    const files: MissingFile[] = [
+      ...selectVideos(getState())
+        .filter(video => video.thumbnailPath === null)
+        .map(({id}) => ({
+          kind: 'thumbnail' as const,
+          id,
+          path: `thumbnails/${id}.jpg`,
+        })),
+      ...selectSavedImages(getState())
+        .filter(image => image.localPath === null)
+        .map(({id}) => ({
+          kind: 'image' as const,
+          id,
+          path: `images/${id}.jpg`,
+        })),
+    ];
+
     let retryableError: unknown;
-    for (const download of userId ? listDownloads(getState(), userId) : []) {
-      if (signal.aborted) {
-        return;
-      }
-      try {
-        await dispatch(download);
-      } catch (error) {
+    for (
+      let index = 0;
+      index < files.length && !signal.aborted;
+      index += BATCH_SIZE
+    ) {
+      for (const error of await dispatch(
+        restoreBatch(userId, files.slice(index, index + BATCH_SIZE)),
+      )) {
         const failure = toFailure(error);
         if (failure.code === 'downloadFailed') {
           retryableError = error;

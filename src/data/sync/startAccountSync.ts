@@ -15,12 +15,14 @@ const PULL_INTERVAL_MS = 120_000;
 /** Keeps the socket open and pulls changes, until the returned function is called. */
 export function startAccountSync(
   store: AppStore,
-  {apiClient, services}: ThunkExtra,
+  {apiClient, runRestoreExclusive, services}: ThunkExtra,
   userId: string,
 ): () => void {
   const {dispatch} = store;
   const pull = createRetryingTask(() => dispatch(pullChanges()));
-  const restore = createRetryingTask(signal => dispatch(restoreFiles(signal)));
+  const restore = createRetryingTask(signal =>
+    runRestoreExclusive(() => dispatch(restoreFiles(signal))),
+  );
   const pendingReviews = createRetryingTask(() =>
     dispatch(refreshPendingReviews()),
   );
