@@ -106,6 +106,7 @@ test('Saved Images states', async ({phone}) => {
     await pressButton(phone, 'Back');
   }
   await chooseVideoAction(phone, 'driver-face-on', 'Share');
+  await expect(phone.getByText('As it is')).toBeVisible();
   await captureState(phone, 'share-choice');
   await phone.keyboard.press('Escape');
 

@@ -7,6 +7,7 @@ import {
   setDeniedPermissions,
 } from '../support/app';
 import {captureState} from '../support/captureState';
+import {createLabelledAnalysis} from '../support/labelledAnalysis';
 import {
   chooseClub,
   chooseOption,
@@ -15,7 +16,13 @@ import {
   openMonitorSearch,
   pairMonitor,
 } from '../support/monitor';
-import {createReview, openReview, test} from '../support/reviews';
+import {
+  createReview,
+  drawLine,
+  markReviewed,
+  openReview,
+  test,
+} from '../support/reviews';
 import {expect} from '../support/test';
 
 async function captureWithText(
@@ -125,12 +132,22 @@ test('history', async ({phone}) => {
   await captureWithText(phone, 'Delete this session?', 'shot-session-delete');
 });
 
-test('shot under a video', async ({phone, pair}) => {
-  const shot = createShot({club: '7-iron'});
-  await openReview(
-    phone,
-    pair.coach,
-    await createReview(pair, {shot, demoVideoName: 'iron-down-the-line'}),
-  );
+test('a review with an analysis and a shot', async ({phone, pair}) => {
+  const reviewId = await createReview(pair, {
+    demoVideoName: 'driver-face-on',
+    analysis: createLabelledAnalysis('driver-face-on'),
+    shot: createShot({club: 'driver'}),
+    note: 'My drives keep starting left. Is it the top?',
+  });
+  await openReview(phone, pair.coach, reviewId);
+  await phone.getByRole('radio', {name: 'Impact'}).click();
   await captureState(phone, 'review-with-shot', {hasLandscape: true});
+
+  await pressButton(phone, 'Choose a tool');
+  await drawLine(phone);
+  await captureState(phone, 'review-drawing-with-shot');
+  await markReviewed(phone, 'Keep your weight moving towards the target.');
+  await pressButton(phone, 'Back');
+  await openReview(phone, pair.learner, reviewId);
+  await captureState(phone, 'review-result-with-shot', {hasLandscape: true});
 });

@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
-  titles: {flex: 1, paddingHorizontal: spacing.xs},
+  titles: {flex: 1, padding: spacing.xs},
   subtitle: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

@@ -16,5 +16,5 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     overflow: 'hidden',
   },
-  skeletonCell: {width: '50%', gap: spacing.sm},
+  skeletonCell: {gap: spacing.sm},
 });

@@ -3,9 +3,13 @@ import {ToolRail} from 'components/ToolRail';
 import {VideoStage, type VideoStageProps} from 'components/VideoStage';
 import {WorkspaceLayout} from 'components/WorkspaceLayout';
 import {alignDrawings} from 'features/drawing/frameDrawings';
+import {useLayoutSize} from 'hooks/useLayoutSize';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {styles} from './styles';
+
+/** Below this stage height, the rail's Save button reaches the bottom controls. */
+const MIN_UNCOVERED_HEIGHT = 280;
 
 export type VideoWorkspaceProps = Omit<
   VideoStageProps,
@@ -41,6 +45,11 @@ export function VideoWorkspace({
   ...stageProps
 }: VideoWorkspaceProps) {
   const {player, editor, backgroundDrawings = []} = stageProps;
+  const [stageSize, onStageLayout] = useLayoutSize();
+  const isRailCovering =
+    (editor.tool !== null || editor.selectedShapeId !== null) &&
+    stageSize !== null &&
+    stageSize.height < MIN_UNCOVERED_HEIGHT;
   const annotatedFrameIndexes = [
     ...alignDrawings(backgroundDrawings, player.frameTable),
     ...editor.drawings,
@@ -49,13 +58,16 @@ export function VideoWorkspace({
   return (
     <WorkspaceLayout
       header={header}
+      hasToolRail={!editor.isReadOnly}
       stage={
-        <>
+        <View onLayout={onStageLayout} style={styles.stage}>
           <VideoStage {...stageProps} />
           <View style={styles.topControls}>{topControls}</View>
-          <View style={styles.bottomControls}>{bottomControls}</View>
+          {!isRailCovering && (
+            <View style={styles.bottomControls}>{bottomControls}</View>
+          )}
           {!editor.isReadOnly && <ToolRail editor={editor} />}
-        </>
+        </View>
       }
       timelineHeader={!areControlsHidden && timelineHeader}
       controls={

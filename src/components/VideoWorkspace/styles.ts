@@ -12,6 +12,7 @@ const floatingRow = {
 } as const;
 
 export const styles = StyleSheet.create({
+  stage: {flex: 1},
   // The right margin leaves room for the tool rail.
   topControls: {...floatingRow, top: INSET, right: 64, gap: spacing.sm},
   bottomControls: {...floatingRow, bottom: INSET, gap: spacing.sm},

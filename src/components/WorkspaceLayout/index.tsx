@@ -10,6 +10,8 @@ type Props = {
   controls: ReactNode;
   /** Scrolls when it does not fit. */
   panel?: ReactNode;
+  /** Keeps the stage tall enough for the rail, at the panel's expense. */
+  hasToolRail?: boolean;
 };
 
 /**
@@ -22,13 +24,15 @@ export function WorkspaceLayout({
   timelineHeader,
   controls,
   panel,
+  hasToolRail = false,
 }: Props) {
   const {width, height} = useWindowDimensions();
   const orientation = width > height ? 'landscape' : 'portrait';
   return (
     <Screen variant="fullScreen">
       <View style={styles[orientation]}>
-        <View style={styles.stageColumn}>
+        <View
+          style={[styles.stageColumn, hasToolRail && styles.railStageColumn]}>
           {orientation === 'portrait' && header}
           <View style={styles.stage}>{stage}</View>
         </View>

@@ -7,10 +7,11 @@ export const styles = StyleSheet.create({
   portrait: {flex: 1},
   landscape: {flex: 1, flexDirection: 'row'},
   stageColumn: {flex: 1, minHeight: 200},
+  railStageColumn: {minHeight: 290},
   stage: {flex: 1},
   portraitControls: {
     flexShrink: 1,
-    maxHeight: '60%',
+    maxHeight: '55%',
     width: '100%',
     maxWidth: maxContentWidth,
     alignSelf: 'center',

@@ -19,7 +19,6 @@ export function AnalyserWorkspace(source: AnalyserSource) {
         video={source.video}
         player={viewModel.player}
         editor={viewModel.editor}
-        isRetimed={viewModel.isRetimed}
         isMirrored={viewModel.isMirrored}
         header={<AnalyserHeader viewModel={viewModel} />}
         panel={

@@ -9,7 +9,6 @@ import {useSwingAnalysis} from 'hooks/swing-analysis/useSwingAnalysis';
 import {useResumablePlayer} from 'hooks/useResumablePlayer';
 import {useStoredDrawingEditor} from 'hooks/useStoredDrawingEditor';
 import {useVideoExport} from 'hooks/useVideoExport';
-import {useVideoTiming} from 'hooks/useVideoTiming';
 import {useStackNavigation} from 'navigation/hooks';
 import {useState} from 'react';
 
@@ -34,7 +33,6 @@ export function useAnalyserViewModel({
   const editor = useStoredDrawingEditor(videoId, player);
   const shot = useAppSelector(state => selectVideo(state, videoId)?.shot);
   const analysis = useSwingAnalysis({reference, video, player});
-  const {isRetimed} = useVideoTiming(reference, video, analysis.keyPositions);
   const videoExport = useVideoExport({reference, video, title});
   const [isMirrored, setIsMirrored] = useState(false);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -46,7 +44,6 @@ export function useAnalyserViewModel({
     videoId,
     isOwnVideo: reference.kind === 'own',
     frameRate: video.frameRate,
-    isRetimed,
     shot,
     player,
     editor,

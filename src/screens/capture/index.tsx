@@ -43,6 +43,7 @@ export function CaptureScreen() {
           styles.panes,
           isLandscape && styles.row,
           isSplit && styles.splitPanes,
+          isSplit && isLandscape && styles.belowChipRow,
           !isOverPicture && [
             safeArea,
             getPaneMargins(isLandscape, hasControls),

@@ -40,6 +40,7 @@ export const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   panes: fill,
   splitPanes: {gap: spacing.sm, padding: spacing.sm, paddingTop: spacing.xs},
+  belowChipRow: {paddingTop: CHIP_ROW_HEIGHT},
   pane: {flex: 1},
   splitPane: {
     overflow: 'hidden',

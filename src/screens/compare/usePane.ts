@@ -5,7 +5,6 @@ import {useSwingAnalysis} from 'hooks/swing-analysis/useSwingAnalysis';
 import type {DrawingTools} from 'hooks/useDrawingTools';
 import {usePlayer} from 'hooks/usePlayer';
 import {useStoredDrawingEditor} from 'hooks/useStoredDrawingEditor';
-import {useVideoTiming} from 'hooks/useVideoTiming';
 import {useMemo, useState} from 'react';
 import type {PaneName, PaneSource} from './types';
 
@@ -29,7 +28,6 @@ export function usePane(
     player,
     isReadOnly: true,
   });
-  const timing = useVideoTiming(reference, video, analysis.keyPositions);
   const {currentData: review} = useGetReviewQuery(
     reference.kind === 'review' ? reference.reviewId : skipToken,
   );
@@ -53,7 +51,7 @@ export function usePane(
     editor,
     reviewDrawings,
     analysis,
-    timing,
+    timing: analysis.timing,
     content,
     keyPositions: analysis.keyPositions,
     isMirrored,

@@ -23,5 +23,5 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   currentMarkedFrame: {borderColor: colors.brandText},
-  markedFrameCount: {width: 62, flexShrink: 0},
+  markedFrameCount: {width: 80, flexShrink: 0},
 });

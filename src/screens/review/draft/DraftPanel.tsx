@@ -28,11 +28,6 @@ export function DraftPanel({
 
   return (
     <>
-      {review.note && !draft.recording ? (
-        <Text variant="detail" tone="muted" numberOfLines={2}>
-          {t('reviews.quotedNote', {note: review.note})}
-        </Text>
-      ) : null}
       {draft.recording ? (
         <WalkthroughCard
           title={t('reviews.walkthrough.draftTitle')}
@@ -68,6 +63,11 @@ export function DraftPanel({
           </View>
         </View>
       )}
+      {review.note && !draft.recording ? (
+        <Text variant="detail" tone="muted" numberOfLines={2}>
+          {t('reviews.quotedNote', {note: review.note})}
+        </Text>
+      ) : null}
       <FeedbackSheet
         isVisible={isFeedbackOpen}
         review={review}
