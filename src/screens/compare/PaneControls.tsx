@@ -34,6 +34,7 @@ export function PaneControls({pane, viewModel, onReplace}: Props) {
       <View
         style={[
           styles.controlRow,
+          styles.titleRow,
           !isStacked && !isTopOrLeft && styles.endAligned,
           isDrawing && isTitleBesideRail && styles.besideRail,
         ]}>

@@ -28,7 +28,8 @@ export const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: spacing.sm,
   },
-  controlRow: {flexShrink: 1, flexDirection: 'row', pointerEvents: 'box-none'},
+  titleRow: {flexShrink: 1},
+  controlRow: {flexDirection: 'row', pointerEvents: 'box-none'},
   endAligned: {justifyContent: 'flex-end'},
   frameCounter: {
     flexShrink: 1,
