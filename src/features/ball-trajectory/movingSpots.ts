@@ -49,10 +49,11 @@ function measureChange(
   const {pixels: earlier, offset: earlierOffset} = before;
   const {pixels: later, offset: laterOffset} = after;
   const margin = Math.max(Math.abs(earlierOffset), Math.abs(laterOffset));
+  const minSquaredChange = MIN_CHANGE_LUMA ** 2;
   const end = pixels.length - margin;
   for (let index = margin; index < end; index++) {
     const first = pixels[index] - earlier[index + earlierOffset];
-    if (first * first < MIN_CHANGE_LUMA * MIN_CHANGE_LUMA) {
+    if (first * first < minSquaredChange) {
       continue;
     }
     const second = pixels[index] - later[index + laterOffset];

@@ -26,6 +26,10 @@ async function chooseSwing(
 ): Promise<{swing: MeasuredSwing; ball: Ball | null} | null> {
   let swingWithoutBall: MeasuredSwing | null = null;
   for (const estimate of estimates) {
+    // Measuring costs the most, and now only a swing with a ball can win.
+    if (swingWithoutBall && !(await findBall(source, estimate))) {
+      continue;
+    }
     const swing = await measureSwing(source, estimate);
     if (swing && isSwingLike(swing, source.size)) {
       const ball = await findBall(source, swing.estimate);

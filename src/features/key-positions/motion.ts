@@ -38,14 +38,16 @@ function measurePair(earlier: LumaFrame, later: LumaFrame): MotionMap {
   const rowCount = Math.ceil(height / CELL_SIZE_PX);
   const energy = new Float32Array(columnCount * rowCount);
   const vertical = new Float32Array(columnCount * rowCount);
+  const squaredNoise = NOISE_LUMA ** 2;
   const {sqrt} = Math;
   for (let y = marginY; y < height - marginY; y++) {
     const rowCell = ((y / CELL_SIZE_PX) | 0) * columnCount;
-    for (let x = marginX; x < width - marginX; x++) {
-      const from = y * width + x;
+    const rowStart = y * width;
+    const rowEnd = rowStart + width - marginX;
+    for (let from = rowStart + marginX; from < rowEnd; from++) {
       const to = from + offset;
       const difference = second[to] - first[from];
-      if (difference <= NOISE_LUMA && difference >= -NOISE_LUMA) {
+      if (difference * difference <= squaredNoise) {
         continue;
       }
       const gx =
@@ -64,7 +66,7 @@ function measurePair(earlier: LumaFrame, later: LumaFrame): MotionMap {
         NOISE_LUMA -
         EDGE_NOISE_SHARE * sqrt(squaredGradient);
       if (magnitude > 0) {
-        const cell = rowCell + ((x / CELL_SIZE_PX) | 0);
+        const cell = rowCell + (((from - rowStart) / CELL_SIZE_PX) | 0);
         energy[cell] += magnitude;
         vertical[cell] +=
           ((residual < 0 ? magnitude : -magnitude) * gy) /
