@@ -50,7 +50,6 @@ export function createNativeVideoSurface(
   function VideoPlayer(props: VideoSurfaceProps) {
     const {ref, video, isMuted, onReady, onProgress, onEnd, onError} = props;
     const videoRef = useRef<VideoRef>(null);
-    // The rate changes only with play: on iOS, a new rate plays a paused video for 100 ms.
     const [playback, setPlayback] = useState({isPaused: true, rate: 1});
     const isPlaying = useRef(false);
     /** The last seek target, while the player is known to be there. */
