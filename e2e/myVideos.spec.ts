@@ -192,7 +192,10 @@ test('a backed-up video plays on a second phone', async ({
   openPhone,
   createAccount,
 }) => {
-  const account = await createAccount({role: 'learner', nickname: 'Robin'});
+  const account = await createAccount({
+    role: 'learner',
+    nickname: 'Test Learner',
+  });
   await signIn(phone, account);
   await importVideo(phone, fixtures.landscape.path);
   await chooseVideoAction(phone, title, 'Back up');
@@ -213,12 +216,12 @@ test('a video with a pending review cannot be deleted, and the menu says why', a
 }) => {
   const coach = await createAccount({
     role: 'coach',
-    nickname: 'Sam',
+    nickname: 'Test Coach',
     isPublicProfile: true,
   });
   await signIn(
     phone,
-    await createAccount({role: 'learner', nickname: 'Robin'}),
+    await createAccount({role: 'learner', nickname: 'Test Learner'}),
   );
   const {videoId} = await importReference(phone, fixtures.landscape.path);
   await navigate(phone, 'SubmitReview', {videoId, coachId: coach.user.id});

@@ -67,7 +67,10 @@ async function signUp(email: string) {
   await press('button', 'Email me a code');
   const codeField = await screen.findByLabelText('Six-digit code');
   fireEvent.changeText(codeField, apiServer.db.codesByEmail.get(email));
-  fireEvent.changeText(await screen.findByLabelText('Nickname'), 'Sam');
+  fireEvent.changeText(
+    await screen.findByLabelText('Nickname'),
+    'Test Learner',
+  );
   await press('button', 'Get started');
   await screen.findByText('Nothing waiting');
 }

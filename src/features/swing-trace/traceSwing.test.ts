@@ -23,8 +23,6 @@ import {
 import {rebuildWorklet} from '../../../dev/testing/workletSource';
 import {traceSwing, type TraceRequest} from './traceSwing';
 
-jest.setTimeout(240_000);
-
 const clips = readLabelledClips('dev/seed/videos');
 const findClip = (name: string) => clips.filter(clip => clip.name === name)[0];
 const faceOn = findClip('driver-face-on');
