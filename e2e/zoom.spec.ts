@@ -1,6 +1,7 @@
 import {fixtures} from '../dev/fixtures/fixtures';
 import {
   drag,
+  expectFrame,
   getBox,
   getPicturePoint,
   getStage,
@@ -136,4 +137,17 @@ test('on Android’s surface the mirror steps through a flipped copy', async ({
   await pressButton(phone, 'Next frame');
 
   await expect.poll(() => readScreenFrameIndex(phone, phone, true)).toBe(38);
+});
+
+test('two quick taps far apart do not zoom', async ({phone}) => {
+  await openFixture(phone, path);
+  const picture = phone.getByTestId('picture');
+  const {width} = await getBox(picture);
+
+  await phone.mouse.click(150, 200, {delay: 30});
+  await phone.mouse.click(150, 400, {delay: 30});
+  await pressButton(phone, 'Next frame');
+  await expectFrame(phone, 1);
+
+  expect((await getBox(picture)).width).toBeCloseTo(width);
 });

@@ -84,11 +84,20 @@ export function useStageZoom({
     onDeactivate: settleZoom,
   });
 
+  // `maxDistance` limits the movement within a tap, and not always the distance between the two.
+  const firstTap = useSharedValue({x: 0, y: 0});
   const doubleTapGesture = useTapGesture({
     enabled: isZoomEnabled,
     numberOfTaps: 2,
     maxDistance: MAX_DOUBLE_TAP_DISTANCE,
+    onBegin: ({x, y}) => {
+      firstTap.set({x, y});
+    },
     onActivate: ({x, y}) => {
+      const first = firstTap.get();
+      if (Math.hypot(x - first.x, y - first.y) > MAX_DOUBLE_TAP_DISTANCE) {
+        return;
+      }
       const isWhole = isSameZoom(liveZoom.get(), NO_ZOOM);
       setLiveZoom(
         isWhole ? scaleZoom(NO_ZOOM, DOUBLE_TAP_SCALE, {x, y}) : NO_ZOOM,
