@@ -10,6 +10,8 @@ export default defineConfig({
   testMatch: ['**/*.spec.ts', '**/*.screens.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is listed as flaky, and still needs a fix.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: {timeout: 20_000},
   reporter: 'list',
